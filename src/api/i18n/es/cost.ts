@@ -1,0 +1,3 @@
+import type { cost as english } from '../en/cost';
+
+export const cost: typeof english = {};

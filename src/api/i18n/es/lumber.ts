@@ -1,0 +1,3 @@
+import type { lumber as english } from '../en/lumber';
+
+export const lumber: typeof english = {};

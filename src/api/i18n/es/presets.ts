@@ -1,0 +1,3 @@
+import type { presets as english } from '../en/presets';
+
+export const presets: typeof english = {};

@@ -1,0 +1,3 @@
+import type { shapes as english } from '../en/shapes';
+
+export const shapes: typeof english = {};

@@ -1,0 +1,3 @@
+import type { surfaceChecks as english } from '../en/surfaceChecks';
+
+export const surfaceChecks: typeof english = {};
