@@ -1,0 +1,4 @@
+export interface DeckingLayout {
+  sectionId: string;
+  rowCount: number;
+}
