@@ -1,0 +1,3 @@
+export function formatPercent(percent: number): string {
+  return `${percent}%`;
+}
