@@ -2,7 +2,7 @@ import type { Point } from '../geometry/point';
 import type { PostSize } from '../lumber/sizes';
 import { MM_PER_INCH } from '../units/conversion';
 
-/** A round concrete base with a pier from its top to `PIER_REVEAL_MM` above grade. */
+/** A round concrete base with a pier on it. */
 export interface Footing {
   id: string;
   sectionId: string;
@@ -11,6 +11,8 @@ export interface Footing {
   thicknessMm: number;
   /** From grade to the underside of the base. */
   depthMm: number;
+  /** Above grade: `PIER_REVEAL_MM` under a post, and just under the beam where there is none. */
+  pierTopMm: number;
   /** The unfactored reaction. */
   loadLb: number;
   /** The size of its post base. On a low deck the beam sits in the base and there is no post. */

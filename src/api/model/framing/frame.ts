@@ -10,7 +10,10 @@ import type { Footing } from '../footing';
 export interface FrameZone extends Region {
   /** Unit vector along the joists, away from the ledger where there is one. */
   joistDirection: Point;
-  /** Centerlines from outline to outline, side joists included. */
+  /**
+   * Centerlines from outline to outline, side joists included. A lapped joist has one line per
+   * piece, offset by its thickness and ending over the beam. A side joist may be slightly skewed.
+   */
   joistLines: Segment[];
   /** The spans and cantilevers of the joist with the longest span, end to end, for dimensioning. */
   governingJoistBays: Segment[];
