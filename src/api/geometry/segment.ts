@@ -1,4 +1,12 @@
-import { getDistance, interpolatePoints, type Point } from './point';
+import { isGreaterThan, isLessThan } from '../units/tolerance';
+import {
+  getDirection,
+  getDistance,
+  getNormal,
+  interpolatePoints,
+  movePoint,
+  type Point,
+} from './point';
 
 export interface Segment {
   start: Point;
@@ -47,4 +55,44 @@ export function intersectLines(first: Segment, second: Segment): Point | null {
   const distanceChange = startDistance - getSignedDistance(first.end, second);
   if (Math.abs(distanceChange) <= PARALLEL_SINE * getSegmentLength(first)) return null;
   return interpolatePoints(first.start, first.end, startDistance / distanceChange);
+}
+
+function hasEndsOnOppositeSides(segment: Segment, line: Segment): boolean {
+  const startDistanceMm = getSignedDistance(segment.start, line);
+  const endDistanceMm = getSignedDistance(segment.end, line);
+  return (
+    isLessThan(Math.min(startDistanceMm, endDistanceMm), 0) &&
+    isGreaterThan(Math.max(startDistanceMm, endDistanceMm), 0)
+  );
+}
+
+/** True when the segments cross at a point that is interior to both. */
+export function areSegmentsCrossing(first: Segment, second: Segment): boolean {
+  return hasEndsOnOppositeSides(first, second) && hasEndsOnOppositeSides(second, first);
+}
+
+export function getDistanceBetweenSegments(first: Segment, second: Segment): number {
+  if (areSegmentsCrossing(first, second)) return 0;
+  return Math.min(
+    getDistanceToSegment(first.start, second),
+    getDistanceToSegment(first.end, second),
+    getDistanceToSegment(second.start, first),
+    getDistanceToSegment(second.end, first),
+  );
+}
+
+/** A quick test that is true for any two segments within `distanceMm` of each other. */
+export function areSegmentBoundsNear(first: Segment, second: Segment, distanceMm: number): boolean {
+  return (
+    Math.min(first.start.y, first.end.y) - distanceMm <= Math.max(second.start.y, second.end.y) &&
+    Math.min(second.start.y, second.end.y) - distanceMm <= Math.max(first.start.y, first.end.y) &&
+    Math.min(first.start.x, first.end.x) - distanceMm <= Math.max(second.start.x, second.end.x) &&
+    Math.min(second.start.x, second.end.x) - distanceMm <= Math.max(first.start.x, first.end.x)
+  );
+}
+
+/** Moves the segment sideways, toward the side that `getNormal` points to. */
+export function offsetSegment({ start, end }: Segment, distanceMm: number): Segment {
+  const normal = getNormal(getDirection(start, end));
+  return { start: movePoint(start, normal, distanceMm), end: movePoint(end, normal, distanceMm) };
 }

@@ -1,7 +1,8 @@
-import { isGreaterThan, isLessThan, isSameLength } from '../units/tolerance';
+import { isGreaterThan, isSameLength } from '../units/tolerance';
 import type { OutlineEdge } from './outline';
 import { getDistance, type Point } from './point';
 import {
+  areSegmentsCrossing,
   getDistanceToSegment,
   getProjectionFraction,
   getSignedDistance,
@@ -19,20 +20,6 @@ function areOverlapping(first: OutlineEdge, second: OutlineEdge): boolean {
   const fractions = [second.start, second.end].map((point) => getProjectionFraction(point, first));
   const sharedFraction = Math.min(1, Math.max(...fractions)) - Math.max(0, Math.min(...fractions));
   return isGreaterThan(sharedFraction * first.lengthMm, 0);
-}
-
-function hasEndsOnOppositeSides(segment: Segment, line: Segment): boolean {
-  const startDistanceMm = getSignedDistance(segment.start, line);
-  const endDistanceMm = getSignedDistance(segment.end, line);
-  return (
-    isLessThan(Math.min(startDistanceMm, endDistanceMm), 0) &&
-    isGreaterThan(Math.max(startDistanceMm, endDistanceMm), 0)
-  );
-}
-
-/** True when the segments cross at a point that is interior to both. */
-export function areSegmentsCrossing(first: Segment, second: Segment): boolean {
-  return hasEndsOnOppositeSides(first, second) && hasEndsOnOppositeSides(second, first);
 }
 
 /** Two paths through `center` cross when their far ends alternate around it. */

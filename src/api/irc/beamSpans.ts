@@ -9,6 +9,12 @@ import { readCellMm } from './tables/lengthTable';
 
 const COLUMNS_MM = EFFECTIVE_JOIST_SPAN_COLUMNS_FT.map((spanFt) => spanFt * MM_PER_FOOT);
 
+/** The tables assume a joist span with a quarter-span cantilever, which loads the beam with 3/4 of it. */
+export const EFFECTIVE_SPAN_PER_CARRIED_WIDTH = 4 / 3;
+
+/** A member continuous over two equal spans loads its middle support 25% more than simple spans do. */
+export const CONTINUITY_FACTOR = 1.25;
+
 export interface BeamSpanQuery {
   species: FramingSpecies;
   size: JoistSize;

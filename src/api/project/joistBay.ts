@@ -1,4 +1,11 @@
+import {
+  CONTINUITY_FACTOR,
+  EFFECTIVE_SPAN_PER_CARRIED_WIDTH,
+  getMaxEffectiveJoistSpanMm,
+} from '../irc/beamSpans';
 import { getAllowableJoistSpanMm } from '../irc/joistSpans';
+import { getLongestStockMm, STANDARD_STOCK_LENGTHS_FT } from '../lumber/stockLengths';
+import { isAtMost } from '../units/tolerance';
 import type { Structure } from './sectionSchema';
 
 /** A span or cantilever warns above this share of its limit, so automatic layouts stay within it. */
@@ -13,7 +20,17 @@ export function getStructureJoistSpanMm(structure: Structure): number {
   });
 }
 
-/** The greatest `maxJoistBayMm` that gives no joist span warning. */
+/** The greatest `maxJoistBayMm` that gives no span warning and keeps the beams inside their table. */
 export function getRecommendedJoistBayMm(structure: Structure): number {
-  return getStructureJoistSpanMm(structure) * WARNING_UTILIZATION;
+  const lappedLimitMm =
+    getMaxEffectiveJoistSpanMm(structure.designLoad) / EFFECTIVE_SPAN_PER_CARRIED_WIDTH;
+  const continuousLimitMm = lappedLimitMm / CONTINUITY_FACTOR;
+  const canBeContinuous = isAtMost(
+    2 * continuousLimitMm,
+    getLongestStockMm(STANDARD_STOCK_LENGTHS_FT, structure.species),
+  );
+  return Math.min(
+    getStructureJoistSpanMm(structure) * WARNING_UTILIZATION,
+    canBeContinuous ? continuousLimitMm : lappedLimitMm,
+  );
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { SOIL_BEARINGS_PSF } from '../irc/tableInputs';
-import { ExtraLineSchema } from '../pricing/extraLine';
+import { ExtraLinesSchema } from '../pricing/extraLine';
 import { PriceListSchema } from '../pricing/priceList';
 import { UNIT_SYSTEMS } from '../units/conversion';
 import { createLengthSchema, createTextSchema, IdSchema } from './fieldSchemas';
@@ -57,7 +57,7 @@ export const ProjectSchema = v.object({
   stairs: v.pipe(v.array(StairSchema), v.maxLength(limits.MAX_STAIR_COUNT)),
   site: SiteSchema,
   priceList: PriceListSchema,
-  extraLines: v.array(ExtraLineSchema),
+  extraLines: ExtraLinesSchema,
 });
 
 export type Project = v.InferOutput<typeof ProjectSchema>;

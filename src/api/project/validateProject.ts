@@ -12,8 +12,7 @@ import {
   getSignedArea,
   isPointInRing,
 } from '../geometry/polygon';
-import { getDistanceToSegment } from '../geometry/segment';
-import { areSegmentsCrossing } from '../geometry/selfIntersection';
+import { areSegmentsCrossing, getDistanceToSegment } from '../geometry/segment';
 import { validateOutline } from '../geometry/validateOutline';
 import { createFailure, createSuccess, type Result } from '../result';
 import { isAtLeast, isAtMost } from '../units/tolerance';

@@ -29,6 +29,8 @@ export interface LedgerLayout {
   /** Along the house sheathing. */
   lines: Segment[];
   /** Null when the joist span is outside Table R507.9.1.3(1). */
+  allowableSpacingMm: number | null;
+  /** The allowable spacing, rounded down to the inch. */
   fastenerSpacingMm: number | null;
   lateralTiePoints: Point[];
 }

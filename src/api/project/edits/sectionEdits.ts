@@ -1,5 +1,6 @@
 import { getBounds } from '../../geometry/polygon';
 import type { DesignLoad } from '../../irc/designLoad';
+import { MAX_RISER_MM } from '../../irc/stairLimits';
 import { MM_PER_FOOT, MM_PER_INCH } from '../../units/conversion';
 import { isGreaterThan } from '../../units/tolerance';
 import { applyEdit, type ProjectEdit } from '../applyEdit';
@@ -14,7 +15,6 @@ const NEW_SECTION_SIZE_MM = 10 * MM_PER_FOOT;
 /** Two risers below the section before it, but high enough to frame without digging. */
 const NEW_SECTION_DROP_MM = 14 * MM_PER_INCH;
 const MIN_NEW_SECTION_ELEVATION_MM = 14 * MM_PER_INCH;
-const MAX_RISER_MM = 7.75 * MM_PER_INCH;
 
 export function setElevation(sectionId: string, elevationMm: number): ProjectEdit {
   return (draft) => {

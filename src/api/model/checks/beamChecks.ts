@@ -1,0 +1,76 @@
+import { MAX_CANTILEVER_RATIO } from '../../irc/joistCantilevers';
+import { ACTUAL_SIZES } from '../../lumber/sizes';
+import type { BuiltBeam } from '../framing/details/frameMembers';
+import type { FrameSettings } from '../framing/frameSettings';
+import { getBeamCantileverMm } from '../framing/posts/postSpacing';
+import { checkSpans, listMemberIds, type SpanMeasurement } from './checkSpans';
+import { checkLimit, createFinding, type Finding } from './surfaceCheck';
+
+const CODE_SECTION = 'R507.5';
+
+function listBaysMm({ postDistancesMm }: BuiltBeam): number[] {
+  return postDistancesMm.slice(1).map((distanceMm, index) => distanceMm - postDistancesMm[index]);
+}
+
+function checkBeamSpans(beams: readonly BuiltBeam[], { structure }: FrameSettings): Finding[] {
+  const details = {
+    codeSection: CODE_SECTION,
+    isEstimate: structure.designLoad.kind === 'custom' || beams.some(({ isDerived }) => isDerived),
+  };
+  const spans: SpanMeasurement[] = [];
+  const untabulatedBeams: BuiltBeam[] = [];
+  for (const beam of beams) {
+    if (beam.allowableSpanMm === null) untabulatedBeams.push(beam);
+    else
+      spans.push({
+        actualMm: Math.max(...listBaysMm(beam)),
+        allowableMm: beam.allowableSpanMm,
+        members: beam.members,
+      });
+  }
+  if (untabulatedBeams.length === 0) return checkSpans('beam_span', spans, details);
+  return [
+    createFinding('beam_span', 'fail', 'outsideTable', {
+      ...details,
+      memberIds: listMemberIds(untabulatedBeams),
+    }),
+  ];
+}
+
+function measureCantilevers(beam: BuiltBeam, { postWidthMm }: FrameSettings): SpanMeasurement[] {
+  const { postDistancesMm, lengthMm, members } = beam;
+  const baysMm = listBaysMm(beam);
+  return [
+    { overhangMm: postDistancesMm[0], bayMm: baysMm[0] },
+    { overhangMm: lengthMm - postDistancesMm[baysMm.length], bayMm: baysMm[baysMm.length - 1] },
+  ].map(({ overhangMm, bayMm }) => ({
+    actualMm: getBeamCantileverMm(overhangMm, postWidthMm),
+    allowableMm: bayMm * MAX_CANTILEVER_RATIO,
+    members,
+  }));
+}
+
+/** A shallower beam would leave the bottom of each hanger with nothing to nail to. */
+function checkFlushBeamDepth(beams: readonly BuiltBeam[], { structure }: FrameSettings): Finding {
+  return checkLimit(
+    'flush_beam_depth',
+    'R507.6.1',
+    {
+      actualMm: ACTUAL_SIZES[structure.beamSize].depthMm,
+      allowableMm: ACTUAL_SIZES[structure.joistSize].depthMm,
+      bound: 'minimum',
+    },
+    { memberIds: listMemberIds(beams) },
+  );
+}
+
+export function checkBeams(beams: readonly BuiltBeam[], settings: FrameSettings): Finding[] {
+  const cantilevers = beams.flatMap((beam) => measureCantilevers(beam, settings));
+  return [
+    ...checkBeamSpans(beams, settings),
+    ...checkSpans('beam_cantilever', cantilevers, { codeSection: CODE_SECTION, isEstimate: false }),
+    ...(settings.beamStyle === 'flush' && beams.length > 0
+      ? [checkFlushBeamDepth(beams, settings)]
+      : []),
+  ];
+}

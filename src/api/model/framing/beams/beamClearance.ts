@@ -1,0 +1,87 @@
+import { ANGLE_TOLERANCE_RAD } from '../../../geometry/angle';
+import {
+  getCrossProduct,
+  getDirection,
+  getDistance,
+  movePoint,
+  subtractPoints,
+  type Point,
+} from '../../../geometry/point';
+import {
+  areSegmentBoundsNear,
+  getDistanceBetweenSegments,
+  getDistanceToSegment,
+  type Segment,
+} from '../../../geometry/segment';
+import { MM_PER_INCH } from '../../../units/conversion';
+import { POSITION_TOLERANCE_MM } from '../frameSettings';
+import type { Zone } from '../zones/zone';
+import type { ZoneBeam } from './zoneBeam';
+
+interface DirectedSegment extends Segment {
+  direction: Point;
+}
+
+export interface RayHit<T> {
+  point: Point;
+  distanceMm: number;
+  obstacle: T;
+}
+
+/** The end of a beam is cut to fit what it meets, so this much of it needs no clearance. */
+const FITTED_END_MM = 6 * MM_PER_INCH;
+
+/** The first obstacle on a ray, including one that touches its origin. Parallel ones are ignored. */
+export function castRay<T extends DirectedSegment>(
+  origin: Point,
+  direction: Point,
+  obstacles: readonly T[],
+): RayHit<T> | null {
+  let nearest: RayHit<T> | null = null;
+  for (const obstacle of obstacles) {
+    const sine = getCrossProduct(direction, obstacle.direction);
+    if (Math.abs(sine) < ANGLE_TOLERANCE_RAD) continue;
+    const distanceMm =
+      getCrossProduct(subtractPoints(obstacle.start, origin), obstacle.direction) / sine;
+    if (distanceMm < -POSITION_TOLERANCE_MM || (nearest && distanceMm >= nearest.distanceMm))
+      continue;
+    const point = movePoint(origin, direction, distanceMm);
+    if (getDistanceToSegment(point, obstacle) <= POSITION_TOLERANCE_MM)
+      nearest = { point, distanceMm, obstacle };
+  }
+  return nearest;
+}
+
+function isClearOf(segment: Segment, obstacles: readonly Segment[], clearanceMm: number): boolean {
+  return obstacles.every(
+    (obstacle) =>
+      !areSegmentBoundsNear(segment, obstacle, clearanceMm) ||
+      getDistanceBetweenSegments(segment, obstacle) >= clearanceMm - POSITION_TOLERANCE_MM,
+  );
+}
+
+/** Whether a new stretch of beam has room for its posts beside the zone's edges and `otherBeams`. */
+export function hasClearance(
+  segment: Segment,
+  zone: Zone,
+  otherBeams: readonly ZoneBeam[],
+): boolean {
+  return (
+    isClearOf(segment, zone.edges, zone.beamInsetMm) &&
+    isClearOf(segment, otherBeams, 2 * zone.beamInsetMm)
+  );
+}
+
+/** As `hasClearance`, for an extension whose `end` may touch an edge or a beam. */
+export function hasExtensionClearance(
+  { start, end }: Segment,
+  zone: Zone,
+  otherBeams: readonly ZoneBeam[],
+): boolean {
+  if (getDistance(start, end) <= FITTED_END_MM + POSITION_TOLERANCE_MM) return true;
+  return hasClearance(
+    { start, end: movePoint(end, getDirection(end, start), FITTED_END_MM) },
+    zone,
+    otherBeams,
+  );
+}

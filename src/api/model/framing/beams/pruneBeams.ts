@@ -1,0 +1,99 @@
+import { getDirection, getDistance, type Point } from '../../../geometry/point';
+import { areSegmentBoundsNear, getSegmentLength } from '../../../geometry/segment';
+import { WARNING_UTILIZATION } from '../../../project/joistBay';
+import { isAtMost, isGreaterThan, isLessThan } from '../../../units/tolerance';
+import {
+  findCrossingMm,
+  getLongestSpanMm,
+  hasAcceptableCantilevers,
+  supportJoist,
+} from '../joists/bearings';
+import type { Joist } from '../joists/joist';
+import type { Zone } from '../zones/zone';
+import { castRay, hasExtensionClearance } from './beamClearance';
+import { addAndJoinBeam, MAX_BRIDGED_GAP_MM } from './joinBeams';
+import { createZoneBeam, getBeamPoint, type ZoneBeam } from './zoneBeam';
+import type { ZoneFraming } from './zoneFraming';
+
+function isJoistAcceptable(
+  joist: Joist,
+  beams: readonly ZoneBeam[],
+  { zone, settings }: ZoneFraming,
+): boolean {
+  const supported = supportJoist(joist, beams);
+  const maxSpanMm = Math.min(
+    settings.allowableJoistSpanMm * WARNING_UTILIZATION,
+    settings.structure.maxJoistBayMm ?? Infinity,
+  );
+  return (
+    isAtMost(getLongestSpanMm(supported), maxSpanMm) &&
+    hasAcceptableCantilevers(supported, zone, settings)
+  );
+}
+
+/** Moves a beam's end toward `target`, as far as edges and other beams allow. */
+function extendEnd(end: Point, target: Point, zone: Zone, otherBeams: readonly ZoneBeam[]): Point {
+  const hit = castRay(end, getDirection(end, target), [...zone.edges, ...otherBeams]);
+  if (!hit) return end;
+  const reachedPoint = hit.distanceMm < getDistance(end, target) ? hit.point : target;
+  return hasExtensionClearance({ start: end, end: reachedPoint }, zone, otherBeams)
+    ? reachedPoint
+    : end;
+}
+
+/** `neighbor`, extended under the joists of `removed`; null when it cannot be extended. */
+function extendOver(
+  neighbor: ZoneBeam,
+  removed: ZoneBeam,
+  zone: Zone,
+  otherBeams: readonly ZoneBeam[],
+): ZoneBeam | null {
+  let { start, end } = neighbor;
+  if (isLessThan(removed.start.x, start.x))
+    start = extendEnd(start, getBeamPoint(neighbor, removed.start.x), zone, otherBeams);
+  if (isGreaterThan(removed.end.x, end.x))
+    end = extendEnd(end, getBeamPoint(neighbor, removed.end.x), zone, otherBeams);
+  return start === neighbor.start && end === neighbor.end
+    ? null
+    : createZoneBeam(start, end, neighbor.isRequired);
+}
+
+/** The beams without `removed`, with one neighbor extended if need be; null when a joist needs it. */
+function removeBeam(
+  removed: ZoneBeam,
+  beams: readonly ZoneBeam[],
+  framing: ZoneFraming,
+): ZoneBeam[] | null {
+  const isAcceptableOver = (beam: ZoneBeam, candidateBeams: readonly ZoneBeam[]): boolean =>
+    framing.joists.every(
+      (joist) =>
+        findCrossingMm(joist, beam) === null || isJoistAcceptable(joist, candidateBeams, framing),
+    );
+
+  const remainingBeams = beams.filter((beam) => beam !== removed);
+  if (isAcceptableOver(removed, remainingBeams)) return remainingBeams;
+
+  for (const neighbor of remainingBeams) {
+    if (!areSegmentBoundsNear(neighbor, removed, MAX_BRIDGED_GAP_MM)) continue;
+    const otherBeams = remainingBeams.filter((beam) => beam !== neighbor);
+    const extended = extendOver(neighbor, removed, framing.zone, otherBeams);
+    if (!extended) continue;
+    const candidateBeams = addAndJoinBeam(otherBeams, extended, framing.zone);
+    const joined = candidateBeams[candidateBeams.length - 1];
+    if (isAcceptableOver(removed, candidateBeams) && isAcceptableOver(joined, candidateBeams))
+      return candidateBeams;
+  }
+  return null;
+}
+
+/** Step 7. Removes, shortest first, each beam whose joists stay within their limits without it. */
+export function pruneBeams(initialBeams: ZoneBeam[], framing: ZoneFraming): ZoneBeam[] {
+  const candidates = initialBeams
+    .filter((beam) => !beam.isRequired)
+    .sort((first, second) => getSegmentLength(first) - getSegmentLength(second));
+  let beams = initialBeams;
+  for (const candidate of candidates) {
+    if (beams.includes(candidate)) beams = removeBeam(candidate, beams, framing) ?? beams;
+  }
+  return beams;
+}

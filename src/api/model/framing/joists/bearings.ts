@@ -1,0 +1,137 @@
+import { LUMBER_THICKNESS_MM } from '../../../lumber/sizes';
+import { WARNING_UTILIZATION } from '../../../project/joistBay';
+import { isAtMost } from '../../../units/tolerance';
+import type { ZoneBeam } from '../beams/zoneBeam';
+import { POSITION_TOLERANCE_MM, type FrameSettings } from '../frameSettings';
+import { getSkewCosine, type Zone, type ZoneEdge } from '../zones/zone';
+import type { Joist } from './joist';
+
+/** Where a joist is supported: the center of a beam, or the face of a ledger. */
+export interface Bearing {
+  /** From the joist's start. */
+  distanceMm: number;
+  /** Null at a ledger. */
+  beam: ZoneBeam | null;
+}
+
+export interface SupportedJoist {
+  joist: Joist;
+  /** In order along the joist. */
+  bearings: Bearing[];
+}
+
+export interface Cantilever {
+  /** From the beam's center to the outline; 0 where the support is at the edge. */
+  lengthMm: number;
+  backSpanMm: number;
+  edge: ZoneEdge;
+}
+
+/** The distance from the joist's start to the beam, or null when they do not cross. */
+export function findCrossingMm(joist: Joist, beam: ZoneBeam): number | null {
+  const { start, direction } = joist;
+  const distanceMm =
+    ((beam.start.y - start.y) * beam.direction.x - (beam.start.x - start.x) * beam.direction.y) /
+    (direction.y * beam.direction.x - direction.x * beam.direction.y);
+  const x = start.x + direction.x * distanceMm;
+  const isOnBeam =
+    x >= beam.start.x - POSITION_TOLERANCE_MM && x <= beam.end.x + POSITION_TOLERANCE_MM;
+  return isOnBeam && distanceMm >= 0 && distanceMm <= joist.lengthMm ? distanceMm : null;
+}
+
+/** A joist over the joint between two beams bears once. */
+export function insertBearing(bearings: Bearing[], bearing: Bearing): void {
+  let index = bearings.length;
+  while (index > 0 && bearings[index - 1].distanceMm > bearing.distanceMm - POSITION_TOLERANCE_MM)
+    index--;
+  const isDuplicate =
+    index < bearings.length &&
+    bearings[index].distanceMm < bearing.distanceMm + POSITION_TOLERANCE_MM;
+  if (!isDuplicate) bearings.splice(index, 0, bearing);
+}
+
+export function supportJoist(joist: Joist, beams: readonly ZoneBeam[]): SupportedJoist {
+  const { startEdge, endEdge, lengthMm } = joist;
+  const bearings: Bearing[] = [];
+  if (startEdge.role === 'ledger') {
+    bearings.push({ distanceMm: LUMBER_THICKNESS_MM / getSkewCosine(startEdge), beam: null });
+  }
+  if (endEdge.role === 'ledger') {
+    insertBearing(bearings, {
+      distanceMm: lengthMm - LUMBER_THICKNESS_MM / getSkewCosine(endEdge),
+      beam: null,
+    });
+  }
+  for (const beam of beams) {
+    const distanceMm = findCrossingMm(joist, beam);
+    if (distanceMm !== null) insertBearing(bearings, { distanceMm, beam });
+  }
+  return { joist, bearings };
+}
+
+export function getLongestSpanMm({ bearings }: SupportedJoist): number {
+  let longestMm = 0;
+  for (let index = 1; index < bearings.length; index++) {
+    longestMm = Math.max(longestMm, bearings[index].distanceMm - bearings[index - 1].distanceMm);
+  }
+  return longestMm;
+}
+
+function createCantilever(
+  tailMm: number,
+  outer: Bearing,
+  inner: Bearing,
+  edge: ZoneEdge,
+  zone: Zone,
+): Cantilever {
+  const isAtEdge =
+    outer.beam === null ||
+    tailMm * Math.min(getSkewCosine(edge), getSkewCosine(outer.beam)) <=
+      zone.beamInsetMm + POSITION_TOLERANCE_MM;
+  return {
+    lengthMm: isAtEdge ? 0 : tailMm,
+    backSpanMm: Math.abs(inner.distanceMm - outer.distanceMm),
+    edge,
+  };
+}
+
+/** The cantilevers at the start and the end of a joist that has at least two bearings. */
+export function getCantilevers(
+  { joist, bearings }: SupportedJoist,
+  zone: Zone,
+): [Cantilever, Cantilever] {
+  const last = bearings[bearings.length - 1];
+  return [
+    createCantilever(bearings[0].distanceMm, bearings[0], bearings[1], joist.startEdge, zone),
+    createCantilever(
+      joist.lengthMm - last.distanceMm,
+      last,
+      bearings[bearings.length - 2],
+      joist.endEdge,
+      zone,
+    ),
+  ];
+}
+
+/** Whether an automatic layout may use the cantilever, which then neither warns nor fails. */
+export function isCantileverAcceptable(
+  { lengthMm, backSpanMm }: Cantilever,
+  settings: FrameSettings,
+): boolean {
+  if (lengthMm === 0) return true;
+  const limitMm = settings.getAllowableCantileverMm(backSpanMm) * WARNING_UTILIZATION;
+  return isAtMost(lengthMm, Math.min(limitMm, settings.structure.cantileverMm ?? Infinity));
+}
+
+export function hasAcceptableCantilevers(
+  supported: SupportedJoist,
+  zone: Zone,
+  settings: FrameSettings,
+): boolean {
+  return (
+    supported.bearings.length >= 2 &&
+    getCantilevers(supported, zone).every((cantilever) =>
+      isCantileverAcceptable(cantilever, settings),
+    )
+  );
+}

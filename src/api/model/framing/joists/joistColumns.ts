@@ -1,0 +1,82 @@
+import { LUMBER_THICKNESS_MM } from '../../../lumber/sizes';
+import { MM_PER_INCH } from '../../../units/conversion';
+import { isAtLeast, isGreaterThan, isLessThan } from '../../../units/tolerance';
+import { PARALLEL_SIDE_TOLERANCE_MM } from '../zones/createZone';
+import type { Zone, ZoneEdge } from '../zones/zone';
+
+/** An x position at which joists run across the whole zone. */
+export interface JoistColumn {
+  x: number;
+  /** A `limit` is where a side joist would be at the zone's extreme; it has no joist. */
+  kind: 'side' | 'field' | 'limit';
+}
+
+const HALF_THICKNESS_MM = LUMBER_THICKNESS_MM / 2;
+/** A narrower gap leaves no room for a hanger. */
+const MIN_LAST_GAP_MM = 4 * MM_PER_INCH;
+
+export function isTapered(side: ZoneEdge): boolean {
+  return isGreaterThan(Math.abs(side.end.x - side.start.x), PARALLEL_SIDE_TOLERANCE_MM);
+}
+
+/** Adds a column unless an overlapping one, further into the deck, already serves its side. */
+function addFixedColumn(columns: JoistColumn[], column: JoistColumn, inwardSign: number): void {
+  const overlapping = columns.find(({ x }) =>
+    isLessThan(Math.abs(x - column.x), LUMBER_THICKNESS_MM),
+  );
+  if (!overlapping) columns.push(column);
+  else if (!isAtLeast((overlapping.x - column.x) * inwardSign, 0)) {
+    addFixedColumn(
+      columns,
+      { ...column, x: overlapping.x + inwardSign * LUMBER_THICKNESS_MM },
+      inwardSign,
+    );
+  }
+}
+
+function listFixedColumns(zone: Zone, spacingMm: number): JoistColumn[] {
+  const columns: JoistColumn[] = [];
+  for (const side of zone.edges.filter((edge) => edge.role === 'side')) {
+    const inwardSign = -Math.sign(side.direction.y);
+    const [outerX, innerX] = [side.start.x, side.end.x].sort(
+      (first, second) => (first - second) * inwardSign,
+    );
+    // A tapered side has its own joist; the first straight one is a spacing from its wide end.
+    const faceX = isTapered(side) ? outerX + inwardSign * spacingMm : innerX;
+    addFixedColumn(
+      columns,
+      { x: faceX + inwardSign * HALF_THICKNESS_MM, kind: 'side' },
+      inwardSign,
+    );
+  }
+  const vertexXs = zone.edges.map((edge) => edge.start.x);
+  addFixedColumn(columns, { x: Math.min(...vertexXs) + HALF_THICKNESS_MM, kind: 'limit' }, 1);
+  addFixedColumn(columns, { x: Math.max(...vertexXs) - HALF_THICKNESS_MM, kind: 'limit' }, -1);
+  return columns.sort((first, second) => first.x - second.x);
+}
+
+/** Measured as a tape hooked on the first joist's outer face reads: 16, 32, 48 in. */
+function listFieldXs(firstX: number, lastX: number, spacingMm: number): number[] {
+  const xs = [firstX];
+  while (isGreaterThan(lastX - xs[xs.length - 1], spacingMm)) {
+    const x = firstX - HALF_THICKNESS_MM + xs.length * spacingMm;
+    xs.push(isLessThan(lastX - x, MIN_LAST_GAP_MM) ? (xs[xs.length - 1] + lastX) / 2 : x);
+  }
+  return xs.slice(1);
+}
+
+/** Side joists first, then the field between them, restarting the spacing at each. */
+export function listJoistColumns(zone: Zone, spacingMm: number): JoistColumn[] {
+  const fixedColumns = listFixedColumns(zone, spacingMm);
+  const columns = fixedColumns
+    .flatMap((column, index): JoistColumn[] => {
+      const nextX = fixedColumns[index + 1]?.x ?? column.x;
+      return [
+        column,
+        ...listFieldXs(column.x, nextX, spacingMm).map((x): JoistColumn => ({ x, kind: 'field' })),
+      ];
+    })
+    .filter((column) => column.kind !== 'limit');
+  if (columns.length > 0) return columns;
+  return [{ x: (fixedColumns[0].x + fixedColumns[1].x) / 2, kind: 'field' }];
+}
