@@ -1,0 +1,73 @@
+import { getRegionEdges } from '../../geometry/outline';
+import type { ProjectEdit } from '../../project/applyEdit';
+import { createStair } from '../../project/design';
+import { addStair, updateStair } from '../../project/edits/stairEdits';
+import { getSection } from '../../project/getSection';
+import type { Project, Stair } from '../../project/projectSchema';
+import { MM_PER_INCH } from '../../units/conversion';
+import type { Flight } from './flight';
+import { getHouseFootprints } from './houseFootprints';
+import { checkPlacement } from './placementChecks';
+import { resolveFlight } from './resolveFlight';
+
+const MIN_SEARCH_STEP_MM = MM_PER_INCH;
+const MAX_SEARCH_STEP_COUNT = 120;
+
+/** From the middle of the edge outward, because a corner post narrows a stair at either end. */
+function getCandidateOffsetsMm(maxOffsetMm: number): number[] {
+  const middleMm = maxOffsetMm / 2;
+  const stepMm =
+    MIN_SEARCH_STEP_MM * Math.ceil(middleMm / MIN_SEARCH_STEP_MM / MAX_SEARCH_STEP_COUNT);
+  const offsetsMm = [middleMm];
+  for (let distanceMm = stepMm; distanceMm < middleMm; distanceMm += stepMm) {
+    offsetsMm.push(middleMm - distanceMm, middleMm + distanceMm);
+  }
+  return [...offsetsMm, 0, maxOffsetMm];
+}
+
+/** The offset nearest the middle of its edge where `stair` and its landing are clear, else the middle. */
+function findClearOffsetMm(project: Project, stair: Stair): number {
+  const { sections } = project;
+  const edge = getRegionEdges(getSection(project, stair.sectionId)).find(
+    ({ id }) => id === stair.edgeId,
+  );
+  const candidatesMm = getCandidateOffsetsMm(Math.max(0, (edge?.lengthMm ?? 0) - stair.widthMm));
+  const houseFootprints = getHouseFootprints(sections);
+  const otherFlights = project.stairs
+    .filter(({ id }) => id !== stair.id)
+    .map((other) => resolveFlight(project, other, houseFootprints))
+    .flatMap((result) => (result.ok ? [result.value] : []));
+  const isClear = (flight: Flight, flights: Flight[]): boolean =>
+    checkPlacement(flight, { sections, flights, houseFootprints }).every(
+      ({ status }) => status === 'pass',
+    );
+  const clearFlights = otherFlights.filter((flight) => isClear(flight, otherFlights));
+
+  const clearOffsetMm = candidatesMm.find((offsetMm) => {
+    const result = resolveFlight(project, { ...stair, offsetMm }, houseFootprints);
+    if (!result.ok) return false;
+    const flights = [...otherFlights, result.value];
+    return [result.value, ...clearFlights].every((flight) => isClear(flight, flights));
+  });
+  return clearOffsetMm ?? candidatesMm[0];
+}
+
+/** Adds a stair to an edge, where it overlaps nothing and has a landing if there is such a position. */
+export function addPositionedStair(
+  project: Project,
+  sectionId: string,
+  edgeId: string,
+): ProjectEdit {
+  const stair = createStair(getSection(project, sectionId), { edgeId }, project.stairs);
+  return addStair(sectionId, { edgeId, offsetMm: findClearOffsetMm(project, stair) });
+}
+
+/** Moves a stair to a clear position on an edge: its own, or another one to reattach it. */
+export function repositionStair(
+  project: Project,
+  stair: Stair,
+  { sectionId, edgeId }: Pick<Stair, 'sectionId' | 'edgeId'> = stair,
+): ProjectEdit {
+  const offsetMm = findClearOffsetMm(project, { ...stair, sectionId, edgeId });
+  return updateStair(stair.id, { sectionId, edgeId, offsetMm });
+}
