@@ -64,6 +64,7 @@ const HARDWARE_CENTS: Record<HardwareName, number | CentsBySize> = {
   connector_nails: 2500,
   framing_nails: 2500,
   deck_screws: 3000,
+  guard_screws: 3000,
   hidden_clips: 9500,
   starter_clips: 1800,
 };

@@ -49,6 +49,7 @@ export const HARDWARE_PACKAGING = {
   connector_nails: { ...FASTENER, pack: 'box', packSize: 600 },
   framing_nails: { ...FASTENER, pack: 'box', packSize: 300 },
   deck_screws: { ...FASTENER, pack: 'box', packSize: 365 },
+  guard_screws: { ...FASTENER, pack: 'box', packSize: 365 },
   hidden_clips: { ...FASTENER, pack: 'box', packSize: 175 },
   starter_clips: { ...FASTENER, pack: 'box', packSize: 25 },
 } satisfies Record<string, Packaging>;
@@ -65,7 +66,7 @@ export interface HardwareItem {
 }
 
 /** The stored key of the item's price, such as `hanger_face:2x8`. */
-export function getHardwareKey({ name, size, plyCount }: HardwareItem): string {
+export function getHardwareKey({ name, size, plyCount }: Omit<HardwareItem, 'kind'>): string {
   return [name, size, plyCount].filter((part) => part !== undefined).join(':');
 }
 

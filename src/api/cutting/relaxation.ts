@@ -1,0 +1,153 @@
+import { sumBy } from '../collections';
+import { findProfitablePatterns, MAX_TABLE_SIZE } from './knapsack';
+import {
+  compareDescending,
+  findCheapestStock,
+  getCostTolerance,
+  type Demand,
+  type Stock,
+  type ValueBySize,
+} from './packing';
+import {
+  createIdentityBasis,
+  enterColumn,
+  findEnteringColumn,
+  type Basis,
+  type Column,
+} from './simplex';
+import type { YieldIfDue } from './timeSlice';
+
+/** The work grows with the cube of the row count. */
+const MAX_ROW_COUNT = 80;
+/** Solving the knapsack for this many rows takes about as long as one pivot. */
+const KNAPSACK_ROWS_PER_PIVOT = 4;
+
+/** The cheapest plan when fractions of a board can be bought. */
+export interface Relaxation {
+  /** Most used first. A slot holds any piece up to its size. */
+  patterns: { slotSizes: number[]; boardCount: number }[];
+  valueBySize: ValueBySize;
+  /** No plan costs less. Zero when the program was only approximated. */
+  lowerBound: number;
+  /** Zero or less when the budget ran out before the optimum. */
+  remainingPivotCount: number;
+}
+
+/** Rounds sizes up to a neighbor's, where that adds the least length, until few enough remain. */
+function mergeSimilarSizes(demands: readonly Demand[]): readonly Demand[] {
+  const excessCount = demands.length - MAX_ROW_COUNT;
+  if (excessCount <= 0) return demands;
+  const mergedIndexes = new Set(
+    demands
+      .slice(1)
+      .map(({ size, count }, index) => ({
+        index: index + 1,
+        loss: (demands[index].size - size) * count,
+      }))
+      .sort((first, second) => first.loss - second.loss)
+      .slice(0, Math.ceil(excessCount / 2))
+      .map(({ index }) => index),
+  );
+  const rows: Demand[] = [];
+  for (const [index, demand] of demands.entries()) {
+    if (mergedIndexes.has(index)) {
+      rows[rows.length - 1].count += demand.count;
+      // The next size's loss was measured against this one, which no longer exists.
+      mergedIndexes.delete(index + 1);
+    } else rows.push({ ...demand });
+  }
+  return mergeSimilarSizes(rows);
+}
+
+/** Free columns that let a slot hold the next smaller size, or stay empty after the smallest. */
+function createSubstitutionColumns(rowCount: number): Column[] {
+  return Array.from({ length: rowCount }, (_, row) => ({
+    cost: 0,
+    suppliedRows: row + 1 < rowCount ? [row + 1] : [],
+    consumedRow: row,
+  }));
+}
+
+/** Gilmore and Gomory's column generation. */
+async function generateColumns(
+  stocks: readonly Stock[],
+  rows: readonly Demand[],
+  pivotBudget: number,
+  yieldIfDue: YieldIfDue,
+): Promise<{ basis: Basis; remainingPivotCount: number }> {
+  const tolerance = getCostTolerance(stocks);
+  const sizes = rows.map(({ size }) => size);
+  const substitutions = createSubstitutionColumns(rows.length);
+  const basis = createIdentityBasis(
+    sizes.map((size, row) => ({ cost: findCheapestStock(stocks, size).cost, suppliedRows: [row] })),
+    rows.map(({ count }) => count),
+  );
+  let remainingPivotCount = pivotBudget;
+  while (remainingPivotCount > 0) {
+    const patterns = await findProfitablePatterns(
+      stocks,
+      sizes,
+      basis.duals,
+      tolerance,
+      yieldIfDue,
+    );
+    if (patterns.length === 0) break;
+    remainingPivotCount -= Math.ceil(rows.length / KNAPSACK_ROWS_PER_PIVOT);
+    const candidates = [...substitutions, ...patterns];
+    for (let pivotIndex = 0; pivotIndex < candidates.length; pivotIndex++) {
+      const column = findEnteringColumn(basis, candidates, tolerance);
+      if (!column) break;
+      enterColumn(basis, column);
+      remainingPivotCount--;
+      await yieldIfDue();
+    }
+  }
+  return { basis, remainingPivotCount };
+}
+
+function getGreatestCommonDivisor(first: number, second: number): number {
+  return second === 0 ? first : getGreatestCommonDivisor(second, first % second);
+}
+
+/** Whole boards cost a multiple of their prices' common divisor, such as the price of 2 ft. */
+function roundUpToReachableCost(stocks: readonly Stock[], fractionalCost: number): number {
+  const step = stocks.map(({ cost }) => cost).reduce(getGreatestCommonDivisor);
+  return Math.ceil((fractionalCost - getCostTolerance(stocks)) / step) * step;
+}
+
+/** `demands` descend in size. */
+export async function solveRelaxation(
+  stocks: readonly Stock[],
+  demands: readonly Demand[],
+  pivotBudget: number,
+  yieldIfDue: YieldIfDue,
+): Promise<Relaxation> {
+  const rows = mergeSimilarSizes(demands);
+  const { basis, remainingPivotCount } = await generateColumns(
+    stocks,
+    rows,
+    pivotBudget,
+    yieldIfDue,
+  );
+
+  const patterns = basis.columns.flatMap(({ suppliedRows, consumedRow }, index) => {
+    const slotSizes = suppliedRows.map((row) => rows[row].size).sort(compareDescending);
+    return consumedRow === undefined ? [{ slotSizes, boardCount: basis.amounts[index] }] : [];
+  });
+  patterns.sort((first, second) => second.boardCount - first.boardCount);
+
+  const valueBySize: ValueBySize = {};
+  let row = 0;
+  for (const { size } of demands) {
+    if (size === rows[row + 1]?.size) row++;
+    valueBySize[size] = basis.duals[row];
+  }
+
+  const isExact =
+    remainingPivotCount > 0 &&
+    rows === demands &&
+    stocks[stocks.length - 1].capacity <= MAX_TABLE_SIZE;
+  const fractionalCost = sumBy(demands, ({ size, count }) => valueBySize[size] * count);
+  const lowerBound = isExact ? roundUpToReachableCost(stocks, fractionalCost) : 0;
+  return { patterns, valueBySize, lowerBound, remainingPivotCount };
+}
