@@ -1,8 +1,17 @@
 import { MM_PER_FOOT as FOOT, MM_PER_INCH as INCH } from '../units/conversion';
 import { createDesign, type Design, type DesignTemplate } from './design';
+import type { Decking } from './sectionSchema';
 import { DEFAULT_WRAP_SHAPES } from './shapes/defaultShapes';
 import { createRing } from './shapes/ring';
 
+const FRAMED_COMPOSITE: Partial<Decking> = {
+  boardMaterial: 'composite',
+  gapMm: (3 / 16) * INCH,
+  fastening: 'hidden_clips',
+  hasBorder: true,
+};
+
+// Each gap is one that leaves no narrow last row on its outline.
 const PRESET_TEMPLATES = {
   backyard: {
     shape: { type: 'rectangle', depthMm: 12 * FOOT, widthMm: 16 * FOOT },
@@ -14,6 +23,8 @@ const PRESET_TEMPLATES = {
       {
         elevationMm: 14 * INCH,
         structure: { attachment: 'freestanding', beamSize: '2x8', beamStyle: 'flush' },
+        decking: { boardMaterial: 'cedar', hasBorder: true },
+        stairs: [{ edgeId: 'front', widthMm: 72 * INCH }],
       },
     ],
   },
@@ -24,6 +35,8 @@ const PRESET_TEMPLATES = {
         elevationMm: 108 * INCH,
         structure: { joistSize: '2x10', beamSize: '2x12' },
         guard: { heightIn: 42 },
+        decking: FRAMED_COMPOSITE,
+        stairs: [{ edgeId: 'right', offsetMm: 24 * INCH, widthMm: 42 * INCH }],
       },
     ],
   },
@@ -36,7 +49,13 @@ const PRESET_TEMPLATES = {
       legDepthMm: 6 * FOOT,
       side: 'left',
     },
-    sections: [{ hasInteriorBeams: true }],
+    sections: [
+      {
+        hasInteriorBeams: true,
+        decking: { boardMaterial: 'cedar', gapMm: INCH / 4 },
+        stairs: [{ edgeId: 'front', widthMm: 48 * INCH }],
+      },
+    ],
   },
   overlook_t: {
     shape: {
@@ -47,7 +66,14 @@ const PRESET_TEMPLATES = {
       stemDepthMm: 8 * FOOT,
       stemOffsetMm: 8 * FOOT,
     },
-    sections: [{ elevationMm: 60 * INCH, hasInteriorBeams: true }],
+    sections: [
+      {
+        elevationMm: 60 * INCH,
+        hasInteriorBeams: true,
+        decking: { boardMaterial: 'redwood', boardThickness: '2x', gapMm: (3 / 16) * INCH },
+        stairs: [{ edgeId: 'front_left' }, { edgeId: 'front_right' }],
+      },
+    ],
   },
   courtyard_u: {
     shape: {
@@ -57,7 +83,14 @@ const PRESET_TEMPLATES = {
       armWidthMm: 10 * FOOT,
       armDepthMm: 8 * FOOT,
     },
-    sections: [{ elevationMm: 28 * INCH, hasInteriorBeams: true }],
+    sections: [
+      {
+        elevationMm: 28 * INCH,
+        hasInteriorBeams: true,
+        decking: { gapMm: (3 / 16) * INCH },
+        stairs: [{ edgeId: 'front', widthMm: 72 * INCH }],
+      },
+    ],
   },
   terraced: {
     shape: {
@@ -68,11 +101,30 @@ const PRESET_TEMPLATES = {
         { depthMm: 12 * FOOT, widthMm: 16 * FOOT, side: 'front', offsetMm: 4 * FOOT },
       ],
     },
-    sections: [{ elevationMm: 56 * INCH }, { elevationMm: 28 * INCH }],
+    sections: [
+      {
+        elevationMm: 56 * INCH,
+        decking: FRAMED_COMPOSITE,
+        stairs: [{ edgeId: 'front', offsetMm: 40 * INCH, widthMm: 48 * INCH }],
+        guard: { modeByEdgeId: { front: 'on' } },
+      },
+      {
+        elevationMm: 28 * INCH,
+        decking: FRAMED_COMPOSITE,
+        stairs: [{ edgeId: 'right', widthMm: 48 * INCH }],
+      },
+    ],
   },
   garden_octagon: {
     shape: { type: 'octagon', acrossFlatsMm: 14 * FOOT, isOnHouse: false },
-    sections: [{ elevationMm: 28 * INCH, structure: { joistSize: '2x10', beamSize: '2x8' } }],
+    sections: [
+      {
+        elevationMm: 28 * INCH,
+        structure: { joistSize: '2x10', beamSize: '2x8' },
+        decking: { boardMaterial: 'redwood', hasBorder: true },
+        stairs: [{ edgeId: 'front', widthMm: 48 * INCH }],
+      },
+    ],
   },
   clipped_corners: {
     shape: {
@@ -82,7 +134,14 @@ const PRESET_TEMPLATES = {
       chamferLegMm: 2 * FOOT,
       corners: 'both',
     },
-    sections: [{ elevationMm: 48 * INCH }],
+    sections: [
+      {
+        elevationMm: 48 * INCH,
+        structure: { joistSpacingIn: 12 },
+        decking: { ...FRAMED_COMPOSITE, gapMm: INCH / 8, boardAngleDeg: 45 },
+        stairs: [{ edgeId: 'front', widthMm: 60 * INCH }],
+      },
+    ],
   },
   corner_wrap: {
     shape: {
@@ -94,7 +153,15 @@ const PRESET_TEMPLATES = {
       sideDepthMm: 8 * FOOT,
       side: 'right',
     },
-    sections: [{}],
+    sections: [
+      {
+        decking: { gapMm: (3 / 16) * INCH },
+        stairs: [
+          { edgeId: 'front', offsetMm: 15 * FOOT, widthMm: 48 * INCH },
+          { edgeId: 'side_end' },
+        ],
+      },
+    ],
   },
   pool_surround: {
     shape: {
@@ -105,7 +172,15 @@ const PRESET_TEMPLATES = {
       walkWidthMm: 6 * FOOT,
       sideCount: 3,
     },
-    sections: [{ elevationMm: 52 * INCH, hasInteriorBeams: true }],
+    sections: [
+      {
+        elevationMm: 30 * INCH,
+        hasInteriorBeams: true,
+        decking: { boardMaterial: 'composite', gapMm: (3 / 16) * INCH, fastening: 'hidden_clips' },
+        guard: { modeByEdgeId: { back: 'on', left: 'on', right: 'on' } },
+        stairs: [{ edgeId: 'back', widthMm: 48 * INCH }],
+      },
+    ],
   },
   patio_wrap: {
     shape: DEFAULT_WRAP_SHAPES.patio,
@@ -114,12 +189,21 @@ const PRESET_TEMPLATES = {
         elevationMm: 14 * INCH,
         hasInteriorBeams: true,
         structure: { beamSize: '2x8', beamStyle: 'flush' },
+        decking: { boardMaterial: 'cedar' },
+        stairs: [{ edgeId: 'front', widthMm: 60 * INCH }],
       },
     ],
   },
   gazebo_floor: {
     shape: { type: 'gazebo', acrossFlatsMm: 12 * FOOT, sideCount: 6 },
-    sections: [{ elevationMm: 21 * INCH, structure: { joistSize: '2x10', beamStyle: 'flush' } }],
+    sections: [
+      {
+        elevationMm: 21 * INCH,
+        structure: { joistSize: '2x10', beamStyle: 'flush' },
+        decking: { boardMaterial: 'cedar', hasBorder: true },
+        stairs: [{ edgeId: 'front', widthMm: 48 * INCH }],
+      },
+    ],
   },
   angled_view: {
     shape: {
@@ -136,7 +220,13 @@ const PRESET_TEMPLATES = {
       ),
     },
     sections: [
-      { elevationMm: 48 * INCH, hasInteriorBeams: true, structure: { joistSize: '2x10' } },
+      {
+        elevationMm: 48 * INCH,
+        hasInteriorBeams: true,
+        structure: { joistSize: '2x10' },
+        decking: { boardThickness: '2x', boardAngleDeg: 45 },
+        stairs: [{ edgeId: 'edge-3', widthMm: 48 * INCH }],
+      },
     ],
   },
 } satisfies Record<string, DesignTemplate>;

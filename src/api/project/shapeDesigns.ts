@@ -9,28 +9,44 @@ const SECTION_TEMPLATES: Record<
   SectionTemplate[]
 > = {
   rectangle: [{}],
-  l_shape: [{ hasInteriorBeams: true }],
-  t_shape: [{ hasInteriorBeams: true }],
-  u_shape: [{ hasInteriorBeams: true }],
+  l_shape: [{ hasInteriorBeams: true, stairs: [{ edgeId: 'front', widthMm: 48 * INCH }] }],
+  t_shape: [{ hasInteriorBeams: true, stairs: [{ edgeId: 'stem_front', widthMm: 48 * INCH }] }],
+  u_shape: [{ hasInteriorBeams: true, stairs: [{ edgeId: 'front', widthMm: 48 * INCH }] }],
   multi_level: [
     {
       elevationMm: 48 * INCH,
       stairs: [{ edgeId: 'front', offsetMm: 96 * INCH, widthMm: 48 * INCH }],
     },
-    { elevationMm: 27 * INCH },
+    { elevationMm: 27 * INCH, stairs: [{ edgeId: 'front' }] },
   ],
-  octagon: [{}],
-  chamfer: [{}],
-  house_corner: [{}],
-  pool: [{ hasInteriorBeams: true }],
+  octagon: [{ decking: { hasBorder: true }, stairs: [{ edgeId: 'front' }] }],
+  chamfer: [{ stairs: [{ edgeId: 'front' }] }],
+  house_corner: [{ stairs: [{ edgeId: 'side_end' }] }],
+  // At 30 in no guard is required, so the edge of the pool stays open.
+  pool: [
+    {
+      elevationMm: 30 * INCH,
+      hasInteriorBeams: true,
+      decking: { gapMm: (3 / 16) * INCH },
+      stairs: [{ edgeId: 'back', widthMm: 48 * INCH }],
+    },
+  ],
   patio: [
     {
       elevationMm: 14 * INCH,
       hasInteriorBeams: true,
       structure: { beamSize: '2x8', beamStyle: 'flush' },
+      stairs: [{ edgeId: 'front', widthMm: 60 * INCH }],
     },
   ],
-  gazebo: [{ elevationMm: 21 * INCH, structure: { joistSize: '2x10', beamStyle: 'flush' } }],
+  gazebo: [
+    {
+      elevationMm: 21 * INCH,
+      structure: { joistSize: '2x10', beamStyle: 'flush' },
+      decking: { boardMaterial: 'cedar', hasBorder: true },
+      stairs: [{ edgeId: 'front' }],
+    },
+  ],
   freehand: [{ hasInteriorBeams: true }],
 };
 

@@ -7,7 +7,7 @@ import { isLessThan } from '../../units/tolerance';
 import type { Frame } from '../framing/frame';
 import { createMemberList, type MemberList } from '../memberList';
 import { createLevelSolid } from '../solids';
-import { findGaps } from './findGaps';
+import { findGaps, type BandCut } from './findGaps';
 import { addToIndex, createFramingIndex, type FramingIndex } from './framingIndex';
 
 /** What lies directly under a section's boards. Guard posts and blocks are added to it in turn. */
@@ -20,6 +20,8 @@ export interface JoistLayer {
 
 /** A shorter block splits when it is nailed. */
 export const MIN_BLOCK_LENGTH_MM = 2 * MM_PER_INCH;
+/** About 70° off square. A longer bevel is a feather edge, so that end is cut square. */
+const MAX_BEVEL_MM = 4 * MM_PER_INCH;
 
 export function createJoistLayer(section: Section, frame: Frame): JoistLayer {
   const { joistTopMm } = frame.layout;
@@ -41,6 +43,12 @@ export function getMaxBlockLengthMm(section: Section): number {
   return 2 * getJoistSpacingMm(section);
 }
 
+function limitBevel(cut: BandCut, squareX: number): BandCut {
+  return Math.abs(cut.atMinY - cut.atMaxY) > MAX_BEVEL_MM
+    ? { atMinY: squareX, atMaxY: squareX }
+    : cut;
+}
+
 /**
  * Adds a block on edge through `center`, cut to the members at both of its ends. Returns false when
  * `center` is not clear, or those members are too near or too far apart.
@@ -60,11 +68,13 @@ export function fitBlock(
   if (isLessThan(gap.max - gap.min, MIN_BLOCK_LENGTH_MM) || gap.max - gap.min > maxLengthMm)
     return false;
 
+  const startCut = limitBevel(gap.startCut, gap.min);
+  const endCut = limitBevel(gap.endCut, gap.max);
   const ring = [
-    { x: gap.startCut.atMinY, y: -maxY },
-    { x: gap.endCut.atMinY, y: -maxY },
-    { x: gap.endCut.atMaxY, y: maxY },
-    { x: gap.startCut.atMaxY, y: maxY },
+    { x: startCut.atMinY, y: -maxY },
+    { x: endCut.atMinY, y: -maxY },
+    { x: endCut.atMaxY, y: maxY },
+    { x: startCut.atMaxY, y: maxY },
   ];
   const { depthMm } = ACTUAL_SIZES[size];
   const block = blocks.addMember(

@@ -13,7 +13,7 @@ import { isLessThan } from '../../units/tolerance';
 import type { JoistLayer } from '../blocking/fitBlock';
 import { BALUSTER_WIDTH_MM, CAP_WIDTH_MM, POST_WIDTH_MM } from './guardDimensions';
 import type { GuardedEdge } from './guardedEdges';
-import { createPostLine, findFreeX, findIntermediateXs, type PostLine } from './postLine';
+import { createPostLines, findFreeX, findIntermediatePosts, type PostLine } from './postLine';
 
 /** What rails end on: a post, or a baluster that closes a run whose end post a joist displaced. */
 export interface Upright {
@@ -110,9 +110,10 @@ function isCornerShared(first: GuardedEdge, second: GuardedEdge): boolean {
 
 /** Places the uprights of every run around one ring of a section. */
 export function layOutUprights(layer: JoistLayer, ring: readonly GuardedEdge[]): RunLayout[] {
-  const lines = ring.map(({ edge, spans }) =>
-    spans.length > 0 ? createPostLine(layer, edge) : null,
+  const linesByEdge = ring.map(({ edge, spans }) =>
+    spans.length > 0 ? createPostLines(layer, edge) : [],
   );
+  const lines = linesByEdge.map((edgeLines) => edgeLines.at(0));
   const endPosts: Upright[] = [];
   function sharePost(post: Upright): Upright {
     const existing = endPosts.find(
@@ -146,14 +147,14 @@ export function layOutUprights(layer: JoistLayer, ring: readonly GuardedEdge[]):
       const last = sharePost(
         endLine ? createCornerPost(line, endLine) : createEndPost(line, endX, -1),
       );
-      const intermediateXs = findIntermediateXs(line, {
+      const intermediatePosts = findIntermediatePosts(linesByEdge[index], {
         min: getLocalPoint(line.axes, first.center).x,
         max: getLocalPoint(line.axes, last.center).x,
       });
       const uprights = [
         ...(startLine ? [] : createEndBalusters(line, first, startX, 1)),
         first,
-        ...intermediateXs.map((x) => createUpright(line, x)),
+        ...intermediatePosts.map((post) => createUpright(post.line, post.x)),
         ...(last === first ? [] : [last]),
         ...(endLine ? [] : createEndBalusters(line, last, endX, -1)),
       ];

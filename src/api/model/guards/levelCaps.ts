@@ -1,5 +1,5 @@
 import { CONTACT_TOLERANCE_MM } from '../../geometry/halfPlane';
-import { getLocalPoint } from '../../geometry/localAxes';
+import { getBoundsRing, getLocalPoint } from '../../geometry/localAxes';
 import { getMiteredStrip, getTurnAngle } from '../../geometry/miteredStrip';
 import { getDotProduct, type Point } from '../../geometry/point';
 import { getBounds } from '../../geometry/polygon';
@@ -32,12 +32,13 @@ function getCapRing(
     maxX: getLocalPoint(axes, last.end.railPoint).x + (next ? 0 : last.end.bounds.maxY),
     maxY: CAP_WIDTH_MM / 2,
   };
-  const [ring] = getMiteredStrip(
+  const rings = getMiteredStrip(
     bounds,
     previous ? getTurnAngle(previous.axes.xAxis, axes.xAxis) : 0,
     next ? getTurnAngle(axes.xAxis, next.axes.xAxis) : 0,
   );
-  return ring;
+  // On a deck with room for only two posts, the guard doubles back and the miters leave nothing.
+  return rings[0] ?? getBoundsRing(bounds);
 }
 
 /** A run bends where a joist has displaced its corner post. */

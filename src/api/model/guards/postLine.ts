@@ -4,6 +4,7 @@ import type { OutlineEdge } from '../../geometry/outline';
 import { movePoint } from '../../geometry/point';
 import { isPointInRegion } from '../../geometry/polygon';
 import { MAX_GUARD_POST_SPACING_MM } from '../../irc/guardLimits';
+import { LUMBER_THICKNESS_MM } from '../../lumber/sizes';
 import { MM_PER_INCH } from '../../units/conversion';
 import { clampToRange, type Range } from '../../units/range';
 import { divideRoundingUp, isAtLeast, isAtMost, isSameLength } from '../../units/tolerance';
@@ -24,9 +25,13 @@ export interface PostLine {
 /** The post at an inside corner stands past the end of its edge. */
 const OVERRUN_MM = 12 * MM_PER_INCH;
 const HALF_POST_MM = POST_WIDTH_MM / 2;
+/** A line that the frame blocks for longer than this displaces a post too far. */
+const MAX_BLOCKED_LENGTH_MM = 24 * MM_PER_INCH;
+const MAX_LINE_COUNT = 8;
+/** How far a post moves along its line to clear a joist that crosses it. */
+const MAX_POST_SHIFT_MM = 3 * MM_PER_INCH;
 
-export function createPostLine(layer: JoistLayer, edge: OutlineEdge): PostLine {
-  const framing = findEdgeFraming(layer, edge);
+function createPostLine(layer: JoistLayer, edge: OutlineEdge, framing: EdgeFraming): PostLine {
   const origin = movePoint(edge.start, edge.inwardNormal, framing.thicknessMm + HALF_POST_MM);
   const axes = createLocalAxes(origin, edge.direction);
   const band = {
@@ -43,6 +48,30 @@ export function createPostLine(layer: JoistLayer, edge: OutlineEdge): PostLine {
     )
     .map(({ min, max }) => ({ min: min + HALF_POST_MM, max: max - HALF_POST_MM }));
   return { axes, framing, freeRanges };
+}
+
+function getLongestBlockedMm({ freeRanges }: PostLine, { lengthMm }: OutlineEdge): number {
+  const startXs = [0, ...freeRanges.map(({ max }) => Math.max(0, max))];
+  const endXs = [...freeRanges.map(({ min }) => Math.min(lengthMm, min)), lengthMm];
+  return Math.max(...endXs.map((endX, index) => endX - startXs[index]));
+}
+
+/**
+ * The line for an edge's guard, followed by any alternatives. It is against the rim, unless a joist
+ * runs there at a slight angle to the edge; then the guard moves in to where it is blocked least.
+ */
+export function createPostLines(layer: JoistLayer, edge: OutlineEdge): PostLine[] {
+  const framing = findEdgeFraming(layer, edge);
+  const lines: PostLine[] = [];
+  for (let index = 0; index < MAX_LINE_COUNT; index++) {
+    const thicknessMm = framing.thicknessMm + index * LUMBER_THICKNESS_MM;
+    const line = createPostLine(layer, edge, { ...framing, thicknessMm });
+    if (getLongestBlockedMm(line, edge) <= MAX_BLOCKED_LENGTH_MM) return [line];
+    lines.push(line);
+  }
+  const getRank = (line: PostLine): number =>
+    divideRoundingUp(getLongestBlockedMm(line, edge), MAX_BLOCKED_LENGTH_MM);
+  return lines.sort((first, second) => getRank(first) - getRank(second));
 }
 
 /** The free position within `limits` that is nearest to `targetX`. */
@@ -71,23 +100,27 @@ function divideIntoBays(line: PostLine, { min, max }: Range, bayCount: number): 
   return positions;
 }
 
-/** The fewest posts between two others, as evenly spaced as the joists allow. */
-export function findIntermediateXs(line: PostLine, ends: Range): number[] {
-  const minBayCount = divideRoundingUp(ends.max - ends.min, MAX_GUARD_POST_SPACING_MM);
+/**
+ * The fewest posts between two others, as evenly spaced as the joists allow. A post leaves the first
+ * of `lines` only where a joist blocks that line for more than a bay.
+ */
+export function findIntermediatePosts(
+  lines: readonly PostLine[],
+  ends: Range,
+): { line: PostLine; x: number }[] {
+  const lengthMm = ends.max - ends.min;
+  const minBayCount = Math.max(1, divideRoundingUp(lengthMm, MAX_GUARD_POST_SPACING_MM));
   for (let bayCount = minBayCount; bayCount <= 2 * minBayCount; bayCount++) {
-    const positions = divideIntoBays(line, ends, bayCount);
-    if (positions) return positions;
+    const positions = divideIntoBays(lines[0], ends, bayCount);
+    if (positions) return positions.map((x) => ({ line: lines[0], x }));
   }
-  // A joist that is nearly parallel to the edge blocks more than a bay. The spacing check reports it.
-  const targetXs = Array.from(
-    { length: Math.max(0, minBayCount - 1) },
-    (_, index) => ends.min + ((ends.max - ends.min) * (index + 1)) / minBayCount,
-  );
-  const positions: number[] = [];
-  for (const targetX of targetXs) {
-    const min = (positions.at(-1) ?? ends.min) + OVERRUN_MM;
-    const x = findFreeX(line, targetX);
-    if (x !== undefined && x > min && x < ends.max - OVERRUN_MM) positions.push(x);
-  }
-  return positions;
+  const bayCount = divideRoundingUp(lengthMm, MAX_GUARD_POST_SPACING_MM - 2 * MAX_POST_SHIFT_MM);
+  return Array.from({ length: bayCount - 1 }, (_, index) => {
+    const targetX = ends.min + (lengthMm * (index + 1)) / bayCount;
+    const limits = { min: targetX - MAX_POST_SHIFT_MM, max: targetX + MAX_POST_SHIFT_MM };
+    return lines.flatMap((line) => {
+      const x = findFreeX(line, targetX, limits);
+      return x === undefined ? [] : [{ line, x }];
+    });
+  }).flatMap((candidates) => candidates.slice(0, 1));
 }

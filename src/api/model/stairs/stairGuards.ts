@@ -41,7 +41,11 @@ const RAIL_OUTSET_MM = {
 const BALUSTER_OUTSET_MM = { min: RAIL_OUTSET_MM.max, max: RAIL_OUTSET_MM.max + BALUSTER_WIDTH_MM };
 /** Flush with the posts' inner faces, so that it stays out of the clear width. */
 const CAP_OUTSET_MM = { min: 0, max: CAP_WIDTH_MM };
-const LEVEL_CAP_OVERHANG_MM = (CAP_WIDTH_MM - POST_WIDTH_MM) / 2;
+/** From the deck's post to the sloped cap: the level cap's overhang and a gap that drains. */
+const CAP_SETBACK_MM = (CAP_WIDTH_MM - POST_WIDTH_MM) / 2 + MM_PER_INCH / 4;
+
+/** An upright farther than this from the top of the flight belongs to some other guard. */
+const MAX_DECK_POST_DISTANCE_MM = 13 * MM_PER_INCH;
 
 /** The height of the line through the nosings at `x`. */
 export function getNosingLineMm({ section, slope, treadBoards }: Flight, x: number): number {
@@ -152,7 +156,8 @@ function getBoundsGapMm(first: Bounds, second: Bounds): number {
 /** Behind a thick flush beam, balusters on the stair's top post close the gap to the deck's guard. */
 function addFillers(list: MemberList, flight: Flight, side: SideName, deckUpright: Bounds): void {
   const { axes, section } = flight;
-  const heightsMm = { min: section.elevationMm, max: getRailTopMm(flight, 0) };
+  const topMm = Math.min(getRailTopMm(flight, 0), getCapUndersideMm(section));
+  const heightsMm = { min: section.elevationMm, max: topMm };
   const outsetMm = { min: POST_WIDTH_MM - BALUSTER_WIDTH_MM, max: POST_WIDTH_MM };
   let bounds = getSideBounds(flight, side, POST_OUTSET_MM, POST_OUTSET_MM);
   while (
@@ -163,6 +168,20 @@ function addFillers(list: MemberList, flight: Flight, side: SideName, deckUprigh
     bounds = getSideBounds(flight, side, runMm, outsetMm);
     list.addMember(getGuardStock(section, 'baluster'), createPlumbSolid(axes, bounds, heightsMm));
   }
+}
+
+/** The post must be in line, take both rails, and have no mitered cap in the sloped cap's way. */
+function canStartFromPost(flight: Flight, side: SideName, deckPost: Bounds): boolean {
+  const { edge, offsetMm, section, stair } = flight;
+  const { minY, maxY } = getSideBounds(flight, side, POST_OUTSET_MM, POST_OUTSET_MM);
+  const cornerDistanceMm = side === 'start' ? offsetMm : edge.lengthMm - offsetMm - stair.widthMm;
+  return (
+    Math.abs(deckPost.minY - minY) < CONTACT_TOLERANCE_MM &&
+    Math.abs(deckPost.maxY - maxY) < CONTACT_TOLERANCE_MM &&
+    cornerDistanceMm > POST_WIDTH_MM + CAP_WIDTH_MM &&
+    isAtMost(getRailTopMm(flight, deckPost.maxX), getCapUndersideMm(section)) &&
+    isAtLeast(getNosingLineMm(flight, 0) - getBottomRailDropMm(flight), section.elevationMm)
+  );
 }
 
 /**
@@ -178,13 +197,11 @@ export function addStairGuard(
   longestStockMm: number,
 ): GuardBay[] {
   const topPost = getSideBounds(flight, side, POST_OUTSET_MM, POST_OUTSET_MM);
-  const nearest = findMinBy(deckUprights, (upright) => getBoundsGapMm(topPost, upright));
-  const isPostShared =
-    nearest !== undefined &&
-    Math.abs(nearest.minY - topPost.minY) < CONTACT_TOLERANCE_MM &&
-    Math.abs(nearest.maxY - topPost.maxY) < CONTACT_TOLERANCE_MM &&
-    isAtMost(getRailTopMm(flight, nearest.maxX), getCapUndersideMm(flight.section)) &&
-    isAtLeast(getNosingLineMm(flight, 0) - getBottomRailDropMm(flight), flight.section.elevationMm);
+  const nearest = findMinBy(
+    deckUprights.filter((upright) => getBoundsGapMm(topPost, upright) < MAX_DECK_POST_DISTANCE_MM),
+    (upright) => getBoundsGapMm(topPost, upright),
+  );
+  const isPostShared = nearest !== undefined && canStartFromPost(flight, side, nearest);
   if (nearest && !isPostShared) addFillers(list, flight, side, nearest);
 
   const postXs = getPostXs(flight, isPostShared ? nearest.minX : 0, MAX_GUARD_POST_SPACING_MM);
@@ -192,7 +209,7 @@ export function addStairGuard(
     addStringerPost(list, flight, side, x, getRailTopMm(flight, x));
   }
   addSlopedCaps(list, flight, side, {
-    startMm: isPostShared ? nearest.maxX + LEVEL_CAP_OVERHANG_MM : 0,
+    startMm: isPostShared ? nearest.maxX + CAP_SETBACK_MM : 0,
     candidatesMm: postXs.slice(1, -1).map((x) => x + POST_WIDTH_MM / 2),
     longestStockMm,
   });

@@ -1,5 +1,5 @@
 import { createLocalAxes, getBoundsRing, getPlanPoint } from '../../geometry/localAxes';
-import { getDistance, type Point } from '../../geometry/point';
+import { getDirection, getDistance, movePoint, type Point } from '../../geometry/point';
 import type { Bounds } from '../../geometry/polygon';
 import { getTotalLoadPsf } from '../../irc/designLoad';
 import { MAX_STRINGER_SPAN_MM } from '../../irc/stairLimits';
@@ -20,7 +20,9 @@ import {
   POST_BOTTOM_MM,
   type Footing,
 } from '../footing';
+import type { UnmarkedMember } from '../member';
 import { getRipWidthMm, type MemberList } from '../memberList';
+import { extrudeFootprint, getRectangularFootprint } from '../profiles';
 import { createCrosswiseSolid, createPlumbSolid } from '../solids';
 import type { Flight } from './flight';
 import { getStringerUndersideMm } from './stringers';
@@ -60,15 +62,24 @@ function getPostRow(flight: Flight, minX: number, topMm: number, spanShare: numb
   });
 }
 
+/** A knee brace slopes, so it is replaced by the space from grade up to it. */
+function getPlanObstacle(member: UnmarkedMember): UnmarkedMember {
+  if (member.type !== 'brace') return member;
+  const { startMm: start, endMm } = member;
+  const end = movePoint(endMm, getDirection(start, endMm), POST_WIDTH_MM);
+  const footprint = getRectangularFootprint({ start, end }, LUMBER_THICKNESS_MM);
+  return { ...member, profile: extrudeFootprint(footprint, 0, endMm.z) };
+}
+
 /** The stretches of the clear width where the frame leaves room just inside the outline. */
 function findRoomUnderEdge(
   { axes, edge, stair }: Flight,
-  { frame }: JoistLayer,
+  members: readonly UnmarkedMember[],
   thicknessMm: number,
   heightsMm: Range,
 ): Range[] {
   const band = { minX: 0, minY: 0, maxX: stair.widthMm, maxY: thicknessMm };
-  const index = createFramingIndex(frame.members, heightsMm);
+  const index = createFramingIndex(members, heightsMm);
   return findGaps(index, createLocalAxes(axes.origin, edge.direction), band).filter(
     ({ min, max }) => isAtLeast(max - min, POST_WIDTH_MM),
   );
@@ -85,7 +96,7 @@ function addDropHeader(list: MemberList, flight: Flight, layer: JoistLayer): Sup
   const stringerBottomMm = Math.max(flight.bottomMm, getStringerUndersideMm(flight, 0));
   if (!isAtLeast(topMm - Math.max(bottomMm, stringerBottomMm), LUMBER_THICKNESS_MM)) return [];
 
-  const spans = findRoomUnderEdge(flight, layer, LUMBER_THICKNESS_MM, {
+  const spans = findRoomUnderEdge(flight, layer.frame.members, LUMBER_THICKNESS_MM, {
     min: bottomMm,
     max: topMm,
   });
@@ -105,7 +116,8 @@ function addDropHeader(list: MemberList, flight: Flight, layer: JoistLayer): Sup
   }
   if (flight.landingSection || flight.riserCount < MIN_HEADER_POST_RISER_COUNT) return [];
 
-  const postRoom = findRoomUnderEdge(flight, layer, POST_WIDTH_MM, { min: 0, max: topMm });
+  const obstacles = layer.frame.members.map(getPlanObstacle);
+  const postRoom = findRoomUnderEdge(flight, obstacles, POST_WIDTH_MM, { min: 0, max: topMm });
   return getPostRow(flight, -POST_WIDTH_MM, bottomMm, 0.5).filter(({ bounds }) => {
     const center = getCenter(flight, bounds);
     return (
