@@ -5,7 +5,7 @@ import type { Range } from '../../units/range';
 import type { UnmarkedMember } from '../member';
 
 /** A spatial hash of members whose profile is their plan footprint. */
-export type FramingIndex = Map<number, UnmarkedMember[]>;
+export type FramingIndex = Map<number, { member: UnmarkedMember; bounds: Bounds }[]>;
 
 const CELL_SIZE_MM = 1200;
 /** More cells than fit across any valid project. */
@@ -22,10 +22,11 @@ function getCellKeys({ minX, minY, maxX, maxY }: Bounds): number[] {
 }
 
 export function addToIndex(index: FramingIndex, member: UnmarkedMember): void {
-  for (const key of getCellKeys(getBounds(member.profile.pointsMm))) {
+  const entry = { member, bounds: getBounds(member.profile.pointsMm) };
+  for (const key of getCellKeys(entry.bounds)) {
     const cell = index.get(key);
-    if (cell) cell.push(member);
-    else index.set(key, [member]);
+    if (cell) cell.push(entry);
+    else index.set(key, [entry]);
   }
 }
 
@@ -52,8 +53,13 @@ export function findNearbyMembers(
   localBounds: Bounds,
 ): Set<UnmarkedMember> {
   const members = new Set<UnmarkedMember>();
-  for (const key of getCellKeys(getBounds(getPlanRectangle(axes, localBounds)))) {
-    for (const member of index.get(key) ?? []) members.add(member);
+  const planBounds = getBounds(getPlanRectangle(axes, localBounds));
+  const { minX, minY, maxX, maxY } = planBounds;
+  for (const key of getCellKeys(planBounds)) {
+    for (const { member, bounds } of index.get(key) ?? []) {
+      if (bounds.minX < maxX && bounds.maxX > minX && bounds.minY < maxY && bounds.maxY > minY)
+        members.add(member);
+    }
   }
   return members;
 }

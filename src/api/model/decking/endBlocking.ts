@@ -54,20 +54,31 @@ export function addLadderBlocks(
   }
 }
 
+function fitNailer(layer: JoistLayer, axes: LocalAxes, { min, max }: Range): boolean {
+  return NAILER_INSETS_MM.some((insetMm) =>
+    fitBlock(layer, getPlanPoint(axes, (min + max) / 2, insetMm), axes.xAxis, NAILER_SIZE),
+  );
+}
+
+function addNailer(layer: JoistLayer, axes: LocalAxes, gap: Gap): void {
+  if (fitNailer(layer, axes, gap)) return;
+  // At an inside corner the board ends stop in the open, so the nailer needs a block to end on.
+  const addEndBlock = (x: number): boolean =>
+    fitBlock(layer, getPlanPoint(axes, x, END_BEARING_MM), axes.yAxis, NAILER_SIZE);
+  if (!gap.startCut) addEndBlock(gap.min);
+  if (!gap.endCut) addEndBlock(gap.max);
+  fitNailer(layer, axes, gap);
+}
+
 function addNailers(layer: JoistLayer, axes: LocalAxes, range: Range): void {
-  const gaps = findUnsupportedRanges(layer, axes, range, END_BEARING_MM);
-  for (const gap of gaps) {
-    const isLong = gap.max - gap.min > getMaxBlockLengthMm(layer.section) - 2 * LUMBER_THICKNESS_MM;
-    if (isLong) addLadderBlocks(layer, axes, gap, END_BEARING_MM, getJoistSpacingMm(layer.section));
-    for (const { min, max } of isLong
-      ? findUnsupportedRanges(layer, axes, gap, END_BEARING_MM)
-      : [gap]) {
-      for (const insetMm of NAILER_INSETS_MM) {
-        const center = getPlanPoint(axes, (min + max) / 2, insetMm);
-        if (fitBlock(layer, center, axes.xAxis, NAILER_SIZE)) break;
-      }
+  const maxLengthMm = getMaxBlockLengthMm(layer.section) - 2 * LUMBER_THICKNESS_MM;
+  for (const gap of findUnsupportedRanges(layer, axes, range, END_BEARING_MM)) {
+    if (gap.max - gap.min > maxLengthMm) {
+      addLadderBlocks(layer, axes, gap, END_BEARING_MM, getJoistSpacingMm(layer.section));
     }
   }
+  for (const gap of findUnsupportedRanges(layer, axes, range, END_BEARING_MM))
+    addNailer(layer, axes, gap);
 }
 
 /** Adds blocking wherever rows end over a joist bay: at a border, or where two zones meet. */

@@ -4,7 +4,6 @@ import type { OutlineEdge } from '../../geometry/outline';
 import { movePoint } from '../../geometry/point';
 import { isPointInRegion } from '../../geometry/polygon';
 import { MAX_GUARD_POST_SPACING_MM } from '../../irc/guardLimits';
-import { LUMBER_THICKNESS_MM } from '../../lumber/sizes';
 import { MM_PER_INCH } from '../../units/conversion';
 import { clampToRange, type Range } from '../../units/range';
 import { divideRoundingUp, isAtLeast, isAtMost, isSameLength } from '../../units/tolerance';
@@ -27,7 +26,8 @@ const OVERRUN_MM = 12 * MM_PER_INCH;
 const HALF_POST_MM = POST_WIDTH_MM / 2;
 /** A line that the frame blocks for longer than this displaces a post too far. */
 const MAX_BLOCKED_LENGTH_MM = 24 * MM_PER_INCH;
-const MAX_LINE_COUNT = 8;
+const LINE_STEP_MM = MM_PER_INCH / 2;
+const MAX_LINE_COUNT = 21;
 /** How far a post moves along its line to clear a joist that crosses it. */
 const MAX_POST_SHIFT_MM = 3 * MM_PER_INCH;
 
@@ -64,7 +64,7 @@ export function createPostLines(layer: JoistLayer, edge: OutlineEdge): PostLine[
   const framing = findEdgeFraming(layer, edge);
   const lines: PostLine[] = [];
   for (let index = 0; index < MAX_LINE_COUNT; index++) {
-    const thicknessMm = framing.thicknessMm + index * LUMBER_THICKNESS_MM;
+    const thicknessMm = framing.thicknessMm + index * LINE_STEP_MM;
     const line = createPostLine(layer, edge, { ...framing, thicknessMm });
     if (getLongestBlockedMm(line, edge) <= MAX_BLOCKED_LENGTH_MM) return [line];
     lines.push(line);
