@@ -29,8 +29,6 @@ export function getRecommendedJoistBayMm(structure: Structure): number {
     2 * continuousLimitMm,
     getLongestStockMm(STANDARD_STOCK_LENGTHS_FT, structure.species),
   );
-  return Math.min(
-    getStructureJoistSpanMm(structure) * WARNING_UTILIZATION,
-    canBeContinuous ? continuousLimitMm : lappedLimitMm,
-  );
+  const beamLimitMm = canBeContinuous ? continuousLimitMm : lappedLimitMm;
+  return Math.min(getStructureJoistSpanMm(structure), beamLimitMm) * WARNING_UTILIZATION;
 }

@@ -24,7 +24,7 @@ export function checkJoists(
     return [...spanFindings, createFinding('joist_cantilever', 'fail', 'doesNotFit', faultDetails)];
   }
   const cantilevers = joists.flatMap((joist) =>
-    getCantilevers(joist, joist.zone).map(({ lengthMm, backSpanMm }) => ({
+    getCantilevers(joist).map(({ lengthMm, backSpanMm }) => ({
       actualMm: lengthMm,
       allowableMm: settings.getAllowableCantileverMm(backSpanMm),
       members: joist.members,

@@ -23,7 +23,8 @@ function listJoistLines({ joist, pieces }: CutJoist, zone: Zone): Segment[] {
   const isLapped = pieces.some(({ axis }) => axis !== joist);
   if (!isLapped) return pieces.length === 0 ? [] : [convertSegmentToPlan(joist, zone)];
   return pieces.map(({ axis, bearings }, index) => {
-    const fromMm = index === 0 ? 0 : bearings[0].distanceMm;
+    const fromMm =
+      index === 0 ? cutAlong(axis, joist.startEdge).distanceMm : bearings[0].distanceMm;
     const toMm =
       index === pieces.length - 1
         ? cutAlong(axis, joist.endEdge).distanceMm
@@ -34,7 +35,7 @@ function listJoistLines({ joist, pieces }: CutJoist, zone: Zone): Segment[] {
 
 function listBays(cutJoist: CutJoist, zone: Zone): Segment[] {
   const { joist, bearings } = cutJoist;
-  const [startCantilever, endCantilever] = getCantilevers(cutJoist, zone);
+  const [startCantilever, endCantilever] = getCantilevers(cutJoist);
   const marksMm = [
     ...(startCantilever.lengthMm > 0 ? [0] : []),
     ...bearings.map(({ distanceMm }) => distanceMm),

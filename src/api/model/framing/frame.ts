@@ -12,7 +12,7 @@ export interface FrameZone extends Region {
   joistDirection: Point;
   /**
    * Centerlines from outline to outline, side joists included. A lapped joist has one line per
-   * piece, offset by its thickness and ending over the beam. A side joist may be slightly skewed.
+   * piece, on alternate sides, ending over the beam. A side joist may be slightly skewed.
    */
   joistLines: Segment[];
   /** The spans and cantilevers of the joist with the longest span, end to end, for dimensioning. */

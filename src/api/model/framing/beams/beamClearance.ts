@@ -31,6 +31,9 @@ export interface RayHit<T> {
 /** The end of a beam is cut to fit what it meets, so this much of it needs no clearance. */
 const FITTED_END_MM = 6 * MM_PER_INCH;
 
+/** A beam cannot be cut to an edge that it meets at less than 20°. */
+const MIN_FITTED_END_SINE = 0.34;
+
 /** The first obstacle on a ray, including one that touches its origin. Parallel ones are ignored. */
 export function castRay<T extends DirectedSegment>(
   origin: Point,
@@ -78,10 +81,15 @@ export function hasExtensionClearance(
   zone: Zone,
   otherBeams: readonly ZoneBeam[],
 ): boolean {
-  if (getDistance(start, end) <= FITTED_END_MM + POSITION_TOLERANCE_MM) return true;
-  return hasClearance(
-    { start, end: movePoint(end, getDirection(end, start), FITTED_END_MM) },
-    zone,
-    otherBeams,
+  const lengthMm = getDistance(start, end);
+  if (lengthMm <= POSITION_TOLERANCE_MM) return true;
+  const direction = getDirection(start, end);
+  const parallelEdges = zone.edges.filter(
+    (edge) => Math.abs(getCrossProduct(direction, edge.direction)) < MIN_FITTED_END_SINE,
+  );
+  return (
+    isClearOf({ start, end }, parallelEdges, zone.beamInsetMm) &&
+    (lengthMm <= FITTED_END_MM + POSITION_TOLERANCE_MM ||
+      hasClearance({ start, end: movePoint(end, direction, -FITTED_END_MM) }, zone, otherBeams))
   );
 }

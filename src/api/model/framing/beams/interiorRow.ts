@@ -39,7 +39,7 @@ function needsRowAt({ joist, bearings }: SupportedJoist, y: number, maxBayMm: nu
 function isNearBend(point: Point, { beams, settings }: RowContext): boolean {
   return beams.some((beam) => {
     const distanceMm = Math.min(getDistance(point, beam.start), getDistance(point, beam.end));
-    return distanceMm > settings.postWidthMm && distanceMm < MIN_DISTANCE_FROM_BEND_MM;
+    return distanceMm > settings.postWidthMm / 2 && distanceMm < MIN_DISTANCE_FROM_BEND_MM;
   });
 }
 
@@ -56,7 +56,7 @@ function canExtendRow(
     !isNearBend(end, context) &&
     hasExtensionClearance({ start, end }, zone, beams) &&
     crossedJoists.every(({ joist }) =>
-      hasAcceptableCantilevers(supportJoist(joist, extendedBeams), zone, settings),
+      hasAcceptableCantilevers(supportJoist(joist, extendedBeams), settings),
     )
   );
 }

@@ -6,11 +6,13 @@ import {
   getMidpoint,
   type Segment,
 } from '../../../geometry/segment';
+import { isLessThan, isSameLength } from '../../../units/tolerance';
 import { POSITION_TOLERANCE_MM } from '../frameSettings';
 import {
   getCantilevers,
   isCantileverAcceptable,
   supportJoist,
+  type Cantilever,
   type SupportedJoist,
 } from '../joists/bearings';
 import { convertToPlan, type Zone, type ZoneEdge } from '../zones/zone';
@@ -78,13 +80,17 @@ function findUnbuildableEdges(
   return edges;
 }
 
-function findOverhangingEdges(
-  supportedJoists: readonly SupportedJoist[],
-  { zone, settings }: ZoneFraming,
-): ZoneEdge[] {
-  return supportedJoists
-    .flatMap((supported) => getCantilevers(supported, zone))
-    .filter((cantilever) => !isCantileverAcceptable(cantilever, settings))
+/** Where both ends overhang, shortening one lengthens the other's back span, so only one gives way. */
+function findOverhangingEdges(supported: SupportedJoist, { settings }: ZoneFraming): ZoneEdge[] {
+  const cantilevers = getCantilevers(supported).filter(
+    (cantilever) => !isCantileverAcceptable(cantilever, settings),
+  );
+  const givesWayBefore = (first: Cantilever, second: Cantilever): boolean =>
+    isSameLength(first.lengthMm, second.lengthMm)
+      ? isLessThan(first.edge.lengthMm, second.edge.lengthMm)
+      : first.lengthMm > second.lengthMm;
+  return cantilevers
+    .filter((cantilever) => !cantilevers.some((other) => givesWayBefore(other, cantilever)))
     .map(({ edge }) => edge);
 }
 
@@ -118,7 +124,15 @@ export function layOutBeams(framing: ZoneFraming, startingSetbackMm: number): Zo
     );
     const beams = pruneBeams(addInteriorBeams(edgeBeams, framing), framing);
     const supportedJoists = joists.map((joist) => supportJoist(joist, beams));
-    if (isAutomatic && reduceSetbacks(findOverhangingEdges(supportedJoists, framing))) continue;
+    const overhangingEdges = isAutomatic
+      ? supportedJoists.flatMap((supported) => findOverhangingEdges(supported, framing))
+      : [];
+    // If those edges have no setback left, the joist bears on another edge's beam, so all give way.
+    if (
+      overhangingEdges.length > 0 &&
+      (reduceSetbacks(overhangingEdges) || reduceSetbacks(zone.edges))
+    )
+      continue;
 
     const finalSetbacksMm = [...setbacks.values()];
     return {

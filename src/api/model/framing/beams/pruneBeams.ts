@@ -18,7 +18,7 @@ import type { ZoneFraming } from './zoneFraming';
 function isJoistAcceptable(
   joist: Joist,
   beams: readonly ZoneBeam[],
-  { zone, settings }: ZoneFraming,
+  { settings }: ZoneFraming,
 ): boolean {
   const supported = supportJoist(joist, beams);
   const maxSpanMm = Math.min(
@@ -27,7 +27,7 @@ function isJoistAcceptable(
   );
   return (
     isAtMost(getLongestSpanMm(supported), maxSpanMm) &&
-    hasAcceptableCantilevers(supported, zone, settings)
+    hasAcceptableCantilevers(supported, settings)
   );
 }
 

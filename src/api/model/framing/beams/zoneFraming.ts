@@ -1,13 +1,16 @@
+import { findMaxBy } from '../../../collections';
 import type { Point } from '../../../geometry/point';
+import { getMidpoint } from '../../../geometry/segment';
 import { LUMBER_THICKNESS_MM } from '../../../lumber/sizes';
 import type { FrameSettings } from '../frameSettings';
-import { getLongestSpanMm, supportJoist } from '../joists/bearings';
-import type { Joist } from '../joists/joist';
-import { layOutJoists } from '../joists/layOutJoists';
+import { findBearings } from '../joists/bearings';
+import type { Joist, JoistLine } from '../joists/joist';
+import { clipColumn, layOutJoists } from '../joists/layOutJoists';
 import { createZone } from '../zones/createZone';
 import type { ZoneRegion } from '../zones/splitIntoZones';
 import type { Zone } from '../zones/zone';
 import { createEdgeBeams } from './edgeBeams';
+import type { ZoneBeam } from './zoneBeam';
 
 /** What stays fixed while the beams of a zone are chosen. */
 export interface ZoneFraming {
@@ -18,7 +21,28 @@ export interface ZoneFraming {
 }
 
 /** In the last inches of a tip, the rims on both sides leave no room for a joist. */
-const MIN_JOIST_SPAN_MM = 2 * LUMBER_THICKNESS_MM;
+const MIN_JOIST_SPAN_MM = LUMBER_THICKNESS_MM;
+
+/** The joists that find two bearings when every beam follows its edge. */
+function fitJoists(lines: readonly JoistLine[], perimeterBeams: readonly ZoneBeam[]): Joist[] {
+  return lines.flatMap((line) => {
+    const bearingsMm = findBearings(line, perimeterBeams).map(({ distanceMm }) => distanceMm);
+    const firstMm = Math.min(...bearingsMm);
+    const lastMm = Math.max(...bearingsMm);
+    return lastMm - firstMm >= MIN_JOIST_SPAN_MM
+      ? [{ ...line, startInsetMm: firstMm, endInsetMm: line.lengthMm - lastMm }]
+      : [];
+  });
+}
+
+/** A zone narrower than the spacing still gets one joist, at its widest point. */
+function fitSingleJoist(zone: Zone, perimeterBeams: readonly ZoneBeam[]): Joist[] {
+  const lines = zone.edges
+    .flatMap((edge) => [edge.start, getMidpoint(edge)])
+    .flatMap(({ x }) => clipColumn({ x, kind: 'field' }, zone));
+  const longest = findMaxBy(fitJoists(lines, perimeterBeams), ({ lengthMm }) => lengthMm);
+  return longest ? [longest] : [];
+}
 
 export function createZoneFraming(
   region: ZoneRegion,
@@ -27,8 +51,10 @@ export function createZoneFraming(
 ): ZoneFraming {
   const zone = createZone(region, joistDirection, settings);
   const perimeterBeams = [...createEdgeBeams(zone, new Map(), settings).values()];
-  const joists = layOutJoists(zone, settings.joistSpacingMm).filter(
-    (joist) => getLongestSpanMm(supportJoist(joist, perimeterBeams)) >= MIN_JOIST_SPAN_MM,
-  );
-  return { zone, joists, settings };
+  const joists = fitJoists(layOutJoists(zone, settings.joistSpacingMm), perimeterBeams);
+  return {
+    zone,
+    joists: joists.length > 0 ? joists : fitSingleJoist(zone, perimeterBeams),
+    settings,
+  };
 }

@@ -5,6 +5,7 @@ import {
   getSignedDistance,
 } from '../../../geometry/segment';
 import { LUMBER_THICKNESS_MM } from '../../../lumber/sizes';
+import { clampToRange } from '../../../units/range';
 import { isGreaterThan } from '../../../units/tolerance';
 import { POSITION_TOLERANCE_MM, type FrameSettings } from '../frameSettings';
 import type { SupportedBeam } from '../posts/placePosts';
@@ -61,13 +62,25 @@ function listEdgeCuts(end: Point, { zone }: SupportedBeam): Line[] {
   });
 }
 
-function cutPlyEnd(axis: Line, end: Point, cuts: readonly Line[], outwardSign: number): PieceEnd {
+/** In a sharp corner the inner ply is left long, to be scribed on site, so that it still bears on the post. */
+function cutPlyEnd(
+  axis: Line,
+  end: Point,
+  cuts: readonly Line[],
+  outwardSign: number,
+  settings: FrameSettings,
+): PieceEnd {
+  const endMm = getDistanceAlong(axis, end);
   const possibleCuts = cuts
     .filter((cut) => canCutAlong(axis, cut))
     .map((cut) => cutAlong(axis, cut));
-  return possibleCuts.length > 0
-    ? combineCuts(possibleCuts, outwardSign)
-    : cutSquare(getDistanceAlong(axis, end));
+  if (possibleCuts.length === 0) return cutSquare(endMm);
+  const { distanceMm, bevelMm } = combineCuts(possibleCuts, outwardSign);
+  const reachMm = settings.postWidthMm * Math.SQRT1_2;
+  return {
+    distanceMm: clampToRange(distanceMm, { min: endMm - reachMm, max: endMm + reachMm }),
+    bevelMm,
+  };
 }
 
 /** The plies of a beam in plan coordinates, spliced over interior posts and staggered (R507.5.1). */
@@ -97,8 +110,8 @@ export function cutBeamPieces(
     );
     const fittedPly = {
       axis,
-      start: cutPlyEnd(axis, beam.start, startCuts, -1),
-      end: cutPlyEnd(axis, beam.end, endCuts, 1),
+      start: cutPlyEnd(axis, beam.start, startCuts, -1, settings),
+      end: cutPlyEnd(axis, beam.end, endCuts, 1, settings),
     };
     // On a beam only a few inches long, the two miters of the inner ply would cross.
     const ply = isGreaterThan(getShortFaceMm(fittedPly), 0)

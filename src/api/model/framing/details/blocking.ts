@@ -6,6 +6,7 @@ import { isAtLeast, isAtMost, isGreaterThan } from '../../../units/tolerance';
 import { POSITION_TOLERANCE_MM, type FrameSettings } from '../frameSettings';
 import { getCantilevers, type Bearing } from '../joists/bearings';
 import { getJoistX, getJoistY } from '../joists/joist';
+import { listJoistBays, type JoistBay } from '../joists/joistBays';
 import type { Zone } from '../zones/zone';
 import type { CutJoist } from './joistPieces';
 import {
@@ -18,12 +19,6 @@ import {
   type Piece,
 } from './piece';
 
-/** The space between two neighboring joists. */
-interface JoistBay {
-  left: CutJoist;
-  right: CutJoist;
-}
-
 /** Where a block meets the left and the right joist. */
 type BlockYs = readonly [number, number];
 
@@ -31,27 +26,6 @@ const MAX_UNBLOCKED_SPAN_MM = 8 * MM_PER_FOOT;
 const MIN_BLOCK_LENGTH_MM = 2 * MM_PER_INCH;
 /** A mid-span block stays clear of the beams and hangers at the ends of the neighbor's span. */
 const SPAN_END_MARGIN_MM = 12 * MM_PER_INCH;
-
-function areSideBySide({ joist: first }: CutJoist, { joist: second }: CutJoist): boolean {
-  return Math.min(first.end.y, second.end.y) > Math.max(first.start.y, second.start.y);
-}
-
-function listJoistBays(joists: readonly CutJoist[], spacingMm: number): JoistBay[] {
-  return joists.flatMap((left, index) => {
-    const bays: JoistBay[] = [];
-    for (let rightIndex = index + 1; rightIndex < joists.length; rightIndex++) {
-      const right = joists[rightIndex];
-      const isNextColumn = bays.length === 0 || right.joist.start.x === bays[0].right.joist.start.x;
-      if (
-        !isNextColumn ||
-        isGreaterThan(right.joist.start.x - left.joist.start.x, spacingMm + LUMBER_THICKNESS_MM)
-      )
-        break;
-      if (areSideBySide(left, right)) bays.push({ left, right });
-    }
-    return bays;
-  });
-}
 
 /** The joist's outermost face at `y` toward -x or +x (`sign`); null where it has no lumber. */
 function findJoistFace({ joist, pieces }: CutJoist, y: number, sign: number): Line | null {
@@ -65,7 +39,11 @@ function findJoistFace({ joist, pieces }: CutJoist, y: number, sign: number): Li
   return axis && offsetLine(axis, -sign * HALF_THICKNESS_MM);
 }
 
-function cutBlock({ left, right }: JoistBay, [leftY, rightY]: BlockYs, zone: Zone): Piece[] {
+function cutBlock(
+  { left, right }: JoistBay<CutJoist>,
+  [leftY, rightY]: BlockYs,
+  zone: Zone,
+): Piece[] {
   const centerline = {
     start: { x: getJoistX(left.joist, leftY), y: leftY },
     end: { x: getJoistX(right.joist, rightY), y: rightY },
@@ -88,8 +66,8 @@ function cutBlock({ left, right }: JoistBay, [leftY, rightY]: BlockYs, zone: Zon
 }
 
 /** A beam at the edge needs no blocking, because the rim above it holds the joists upright. */
-function listBlockedBearings(joist: CutJoist, zone: Zone): Bearing[] {
-  const [startCantilever, endCantilever] = getCantilevers(joist, zone);
+function listBlockedBearings(joist: CutJoist): Bearing[] {
+  const [startCantilever, endCantilever] = getCantilevers(joist);
   return joist.bearings.slice(
     startCantilever.lengthMm > 0 ? 0 : 1,
     endCantilever.lengthMm > 0 ? undefined : -1,
@@ -97,9 +75,9 @@ function listBlockedBearings(joist: CutJoist, zone: Zone): Bearing[] {
 }
 
 /** R507.6.2. The row follows each drop beam, and continues around its bends. */
-function listBeamBlockYs({ left, right }: JoistBay, zone: Zone): BlockYs[] {
-  const rightBearings = listBlockedBearings(right, zone);
-  return listBlockedBearings(left, zone).flatMap(({ beam, distanceMm }): BlockYs[] => {
+function listBeamBlockYs({ left, right }: JoistBay<CutJoist>): BlockYs[] {
+  const rightBearings = listBlockedBearings(right);
+  return listBlockedBearings(left).flatMap(({ beam, distanceMm }): BlockYs[] => {
     const match =
       rightBearings.find((other) => other.beam === beam) ??
       rightBearings.find(
@@ -113,7 +91,7 @@ function listBeamBlockYs({ left, right }: JoistBay, zone: Zone): BlockYs[] {
 }
 
 /** One block in each stretch where both joists span freely and either span is long. */
-function listMidSpanBlockYs({ left, right }: JoistBay): BlockYs[] {
+function listMidSpanBlockYs({ left, right }: JoistBay<CutJoist>): BlockYs[] {
   const [leftYs, rightYs] = [left, right].map(({ joist, bearings }) =>
     bearings.map(({ distanceMm }) => getJoistY(joist, distanceMm)),
   );
@@ -143,7 +121,7 @@ function listMidSpanBlockYs({ left, right }: JoistBay): BlockYs[] {
   return blockYs;
 }
 
-function isPointInBay({ x, y }: Point, { left, right }: JoistBay): boolean {
+function isPointInBay({ x, y }: Point, { left, right }: JoistBay<CutJoist>): boolean {
   return x > getJoistX(left.joist, y) && x < getJoistX(right.joist, y);
 }
 
@@ -159,7 +137,7 @@ export function cutBlocking(
 ): Piece[] {
   return listJoistBays(joists, settings.joistSpacingMm).flatMap((bay) => {
     const blockYs = [
-      ...(settings.beamStyle === 'drop' ? listBeamBlockYs(bay, zone) : []),
+      ...(settings.beamStyle === 'drop' ? listBeamBlockYs(bay) : []),
       ...listMidSpanBlockYs(bay),
     ];
     for (const point of bracePoints) {

@@ -11,7 +11,7 @@ import { cutBlocking } from './blocking';
 import { createBraceMember, getBraceTop, layOutBraces } from './braces';
 import { countRimCorners, cutEdgePieces, hasRim } from './edgePieces';
 import { countJoistConnections } from './joistConnections';
-import { cutJoist, type CutJoist } from './joistPieces';
+import { cutJoists, type CutJoist } from './joistPieces';
 import { countLedgerConnections, getLedgerSize } from './ledger';
 import { convertPieceToPlan, createPieceMember, type Piece } from './piece';
 import { createPostMembers } from './postMembers';
@@ -87,12 +87,14 @@ export function createFrameMembers(
     ...beam,
     members: createMembers('beam', cutBeamPieces(beam, layout.beams, settings)),
   }));
-  const joists = zoneLayouts.flatMap(({ zone, supportedJoists }) =>
-    supportedJoists.map((supported) => {
-      const joist = cutJoist(supported, zone, settings);
-      return { ...joist, zone, members: createMembers('joist', joist.pieces, zone) };
-    }),
-  );
+  const joists = zoneLayouts.flatMap((zoneLayout) => {
+    const { zone } = zoneLayout;
+    return cutJoists(zoneLayout, settings).map((joist) => ({
+      ...joist,
+      zone,
+      members: createMembers('joist', joist.pieces, zone),
+    }));
+  });
   const braces = layOutBraces(layout, ledger !== null, settings);
   const blocking = zoneLayouts.flatMap(({ zone }) => {
     const bracePoints = braces

@@ -1,10 +1,13 @@
-import type { Segment } from '../../../geometry/segment';
 import { LUMBER_THICKNESS_MM } from '../../../lumber/sizes';
-import { isAtLeast, isGreaterThan } from '../../../units/tolerance';
+import { isAtLeast, isGreaterThan, isSameLength } from '../../../units/tolerance';
+import type { ZoneLayout } from '../beams/layOutBeams';
+import type { ZoneBeam } from '../beams/zoneBeam';
 import type { FrameSettings } from '../frameSettings';
 import type { Bearing, SupportedJoist } from '../joists/bearings';
+import { getJoistY } from '../joists/joist';
+import { listJoistBays, type JoistBay } from '../joists/joistBays';
 import { getLapMm, listJoistJointsMm } from '../joists/joistJoints';
-import { isSteep, type Zone } from '../zones/zone';
+import { isSteep, type Zone, type ZoneEdge } from '../zones/zone';
 import { cutAtEdge, cutAtFlushBeam } from './joistCuts';
 import {
   cutSquare,
@@ -25,34 +28,41 @@ export interface CutJoist extends SupportedJoist {
   pieces: JoistPiece[];
 }
 
-/** A lapped piece lies one thickness toward -x, so its beams and edges must reach that far. */
+interface JointedJoist extends SupportedJoist {
+  jointsMm: number[];
+}
+
+/** Lapped pieces lie on opposite sides of the joist's line, so its beams and edges must reach both. */
 function canLap({ joist, bearings }: SupportedJoist): boolean {
-  const lappedFaceX = joist.start.x - LUMBER_THICKNESS_MM - HALF_THICKNESS_MM;
-  const reachesLappedPiece = ({ start, end }: Segment): boolean =>
-    isAtLeast(lappedFaceX, Math.min(start.x, end.x));
+  const { x } = joist.start;
+  const reachesBothSides = (member: ZoneBeam | ZoneEdge | null): boolean =>
+    member === null ||
+    (!isSteep(member) &&
+      isAtLeast(
+        Math.min(Math.abs(x - member.start.x), Math.abs(x - member.end.x)),
+        LUMBER_THICKNESS_MM,
+      ));
   return (
     getLapMm(joist) > 0 &&
-    !isSteep(joist.endEdge) &&
-    reachesLappedPiece(joist.endEdge) &&
-    bearings
-      .slice(1)
-      .every(({ beam }) => beam === null || (reachesLappedPiece(beam) && !isSteep(beam)))
+    [joist.startEdge, joist.endEdge, ...bearings.map(({ beam }) => beam)].every(reachesBothSides)
   );
 }
 
-/** Cuts a joist to its rims or ledgers, and into pieces at flush beams or where it exceeds the stock. */
-export function cutJoist(supported: SupportedJoist, zone: Zone, settings: FrameSettings): CutJoist {
-  const { joist, bearings } = supported;
-  const jointsMm = listJoistJointsMm(supported, settings);
-  const isLapped = settings.beamStyle === 'drop' && jointsMm.length > 0 && canLap(supported);
+function cutJoist(
+  supported: JointedJoist,
+  isLapped: boolean,
+  zone: Zone,
+  settings: FrameSettings,
+): CutJoist {
+  const { joist, bearings, jointsMm } = supported;
   const lastIndex = bearings.length - 1;
 
   const cutAtBearing = (axis: Line, bearingIndex: number, outwardSign: number): PieceEnd => {
     const { beam, distanceMm } = bearings[bearingIndex];
-    if (bearingIndex === 0) return cutAtEdge(axis, joist.startEdge, zone, settings);
-    if (bearingIndex === lastIndex) return cutAtEdge(axis, joist.endEdge, zone, settings);
     if (beam && settings.beamStyle === 'flush')
       return cutAtFlushBeam(axis, beam, outwardSign, settings);
+    if (bearingIndex === 0) return cutAtEdge(axis, joist.startEdge, zone);
+    if (bearingIndex === lastIndex) return cutAtEdge(axis, joist.endEdge, zone);
     return cutSquare(distanceMm + (isLapped ? outwardSign * getLapMm(joist) : 0));
   };
 
@@ -60,8 +70,8 @@ export function cutJoist(supported: SupportedJoist, zone: Zone, settings: FrameS
   let firstIndex = 0;
   for (let index = 1; index <= lastIndex; index++) {
     if (index < lastIndex && !jointsMm.includes(bearings[index].distanceMm)) continue;
-    const axis =
-      isLapped && pieces.length % 2 === 1 ? offsetLine(joist, LUMBER_THICKNESS_MM) : joist;
+    const side = pieces.length % 2 === 0 ? -1 : 1;
+    const axis = isLapped ? offsetLine(joist, side * HALF_THICKNESS_MM) : joist;
     pieces.push({
       axis,
       start: cutAtBearing(axis, firstIndex, -1),
@@ -72,7 +82,42 @@ export function cutJoist(supported: SupportedJoist, zone: Zone, settings: FrameS
   }
   // Where two flush beams converge, they touch and leave no room for a piece between them.
   return {
-    ...supported,
+    joist,
+    bearings,
     pieces: pieces.filter((piece) => isGreaterThan(getShortFaceMm(piece), 0)),
   };
+}
+
+/** Laps on neighbors that are jointed over different beams would lean apart, widening the bay. */
+function haveConflictingJoints({ left, right }: JoistBay<JointedJoist>): boolean {
+  const [leftYs, rightYs] = [left, right].map(({ joist, jointsMm }) =>
+    jointsMm.map((jointMm) => getJoistY(joist, jointMm)),
+  );
+  const areAligned =
+    leftYs.length === rightYs.length && leftYs.every((y, index) => isSameLength(y, rightYs[index]));
+  return leftYs.length > 0 && !areAligned;
+}
+
+/** Cuts each joist to its rims or ledgers, and into pieces at flush beams or where it exceeds the stock. */
+export function cutJoists(
+  { zone, supportedJoists }: ZoneLayout,
+  settings: FrameSettings,
+): CutJoist[] {
+  const joists = supportedJoists.map((supported) => ({
+    ...supported,
+    jointsMm: listJoistJointsMm(supported, settings),
+  }));
+  const buttedJoists = new Set(
+    listJoistBays(joists, settings.joistSpacingMm)
+      .filter(haveConflictingJoints)
+      .map(({ right }) => right),
+  );
+  return joists.map((joist) => {
+    const isLapped =
+      settings.beamStyle === 'drop' &&
+      joist.jointsMm.length > 0 &&
+      !buttedJoists.has(joist) &&
+      canLap(joist);
+    return cutJoist(joist, isLapped, zone, settings);
+  });
 }

@@ -30,7 +30,7 @@ function listHungJoistEnds({ zoneLayouts }: SectionLayout): { point: Point; span
   return zoneLayouts.flatMap(({ zone, supportedJoists }) =>
     supportedJoists.flatMap((supported) => {
       const { joist } = supported;
-      return getCantilevers(supported, zone)
+      return getCantilevers(supported)
         .filter(({ edge }) => edge.role === 'ledger')
         .map(({ edge, backSpanMm }) => ({
           point: convertToPlan(edge === joist.startEdge ? joist.start : joist.end, zone),

@@ -3,8 +3,8 @@ import { WARNING_UTILIZATION } from '../../../project/joistBay';
 import { isAtMost } from '../../../units/tolerance';
 import type { ZoneBeam } from '../beams/zoneBeam';
 import { POSITION_TOLERANCE_MM, type FrameSettings } from '../frameSettings';
-import { getSkewCosine, type Zone, type ZoneEdge } from '../zones/zone';
-import type { Joist } from './joist';
+import { getSkewCosine, isSteep, type ZoneEdge } from '../zones/zone';
+import type { Joist, JoistLine } from './joist';
 
 /** Where a joist is supported: the center of a beam, or the face of a ledger. */
 export interface Bearing {
@@ -25,10 +25,12 @@ export interface Cantilever {
   lengthMm: number;
   backSpanMm: number;
   edge: ZoneEdge;
+  /** At a steep edge the rim stops the joist early, short of a beam that is too near its end. */
+  isBearingReached: boolean;
 }
 
 /** The distance from the joist's start to the beam, or null when they do not cross. */
-export function findCrossingMm(joist: Joist, beam: ZoneBeam): number | null {
+export function findCrossingMm(joist: JoistLine, beam: ZoneBeam): number | null {
   const { start, direction } = joist;
   const distanceMm =
     ((beam.start.y - start.y) * beam.direction.x - (beam.start.x - start.x) * beam.direction.y) /
@@ -50,7 +52,7 @@ export function insertBearing(bearings: Bearing[], bearing: Bearing): void {
   if (!isDuplicate) bearings.splice(index, 0, bearing);
 }
 
-export function supportJoist(joist: Joist, beams: readonly ZoneBeam[]): SupportedJoist {
+export function findBearings(joist: JoistLine, beams: readonly ZoneBeam[]): Bearing[] {
   const { startEdge, endEdge, lengthMm } = joist;
   const bearings: Bearing[] = [];
   if (startEdge.role === 'ledger') {
@@ -66,7 +68,11 @@ export function supportJoist(joist: Joist, beams: readonly ZoneBeam[]): Supporte
     const distanceMm = findCrossingMm(joist, beam);
     if (distanceMm !== null) insertBearing(bearings, { distanceMm, beam });
   }
-  return { joist, bearings };
+  return bearings;
+}
+
+export function supportJoist(joist: Joist, beams: readonly ZoneBeam[]): SupportedJoist {
+  return { joist, bearings: findBearings(joist, beams) };
 }
 
 export function getLongestSpanMm({ bearings }: SupportedJoist): number {
@@ -78,60 +84,53 @@ export function getLongestSpanMm({ bearings }: SupportedJoist): number {
 }
 
 function createCantilever(
-  tailMm: number,
   outer: Bearing,
   inner: Bearing,
+  tailMm: number,
+  insetMm: number,
   edge: ZoneEdge,
-  zone: Zone,
 ): Cantilever {
-  const isAtEdge =
-    outer.beam === null ||
-    tailMm * Math.min(getSkewCosine(edge), getSkewCosine(outer.beam)) <=
-      zone.beamInsetMm + POSITION_TOLERANCE_MM;
+  const isAtEdge = outer.beam === null || tailMm <= insetMm + POSITION_TOLERANCE_MM;
   return {
     lengthMm: isAtEdge ? 0 : tailMm,
     backSpanMm: Math.abs(inner.distanceMm - outer.distanceMm),
     edge,
+    isBearingReached: !isSteep(edge) || tailMm >= insetMm - POSITION_TOLERANCE_MM,
   };
 }
 
 /** The cantilevers at the start and the end of a joist that has at least two bearings. */
-export function getCantilevers(
-  { joist, bearings }: SupportedJoist,
-  zone: Zone,
-): [Cantilever, Cantilever] {
+export function getCantilevers({ joist, bearings }: SupportedJoist): [Cantilever, Cantilever] {
+  const first = bearings[0];
   const last = bearings[bearings.length - 1];
   return [
-    createCantilever(bearings[0].distanceMm, bearings[0], bearings[1], joist.startEdge, zone),
+    createCantilever(first, bearings[1], first.distanceMm, joist.startInsetMm, joist.startEdge),
     createCantilever(
-      joist.lengthMm - last.distanceMm,
       last,
       bearings[bearings.length - 2],
+      joist.lengthMm - last.distanceMm,
+      joist.endInsetMm,
       joist.endEdge,
-      zone,
     ),
   ];
 }
 
 /** Whether an automatic layout may use the cantilever, which then neither warns nor fails. */
 export function isCantileverAcceptable(
-  { lengthMm, backSpanMm }: Cantilever,
+  { lengthMm, backSpanMm, isBearingReached }: Cantilever,
   settings: FrameSettings,
 ): boolean {
-  if (lengthMm === 0) return true;
+  if (lengthMm === 0) return isBearingReached;
   const limitMm = settings.getAllowableCantileverMm(backSpanMm) * WARNING_UTILIZATION;
   return isAtMost(lengthMm, Math.min(limitMm, settings.structure.cantileverMm ?? Infinity));
 }
 
 export function hasAcceptableCantilevers(
   supported: SupportedJoist,
-  zone: Zone,
   settings: FrameSettings,
 ): boolean {
   return (
     supported.bearings.length >= 2 &&
-    getCantilevers(supported, zone).every((cantilever) =>
-      isCantileverAcceptable(cantilever, settings),
-    )
+    getCantilevers(supported).every((cantilever) => isCantileverAcceptable(cantilever, settings))
   );
 }

@@ -1,8 +1,11 @@
+import type { Point } from '../../../geometry/point';
 import { LUMBER_THICKNESS_MM } from '../../../lumber/sizes';
 import { MM_PER_INCH } from '../../../units/conversion';
-import { isAtLeast, isGreaterThan, isLessThan } from '../../../units/tolerance';
-import { PARALLEL_SIDE_TOLERANCE_MM } from '../zones/createZone';
-import type { Zone, ZoneEdge } from '../zones/zone';
+import type { Range } from '../../../units/range';
+import { divideRoundingUp, isAtLeast, isGreaterThan, isLessThan } from '../../../units/tolerance';
+import { POSITION_TOLERANCE_MM } from '../frameSettings';
+import { MAX_TAPERED_SIDE_SINE, PARALLEL_SIDE_TOLERANCE_MM } from '../zones/createZone';
+import { getSkewCosine, isConvexCorner, type Zone, type ZoneEdge } from '../zones/zone';
 
 /** An x position at which joists run across the whole zone. */
 export interface JoistColumn {
@@ -34,6 +37,55 @@ function addFixedColumn(columns: JoistColumn[], column: JoistColumn, inwardSign:
   }
 }
 
+function listInsideCorners(edge: ZoneEdge, { edges }: Zone): Point[] {
+  return [
+    ...(isConvexCorner(edges[edge.previousIndex], edge) ? [] : [edge.start]),
+    ...(isConvexCorner(edge, edges[edge.nextIndex]) ? [] : [edge.end]),
+  ];
+}
+
+/**
+ * The x ranges in which a joist would pass an inside corner and run between a nearly parallel edge
+ * and its beam. A column at each end of a range keeps the field joists out of it.
+ */
+function listGrazingRanges(zone: Zone): Range[] {
+  const ranges = zone.edges
+    .filter((edge) => edge.role === 'beam' && getSkewCosine(edge) <= MAX_TAPERED_SIDE_SINE)
+    .flatMap((edge) =>
+      listInsideCorners(edge, zone).map(({ x }) => {
+        const beamX = x - Math.sign(edge.direction.y) * (zone.beamInsetMm + HALF_THICKNESS_MM);
+        return {
+          min: Math.min(x, beamX) - HALF_THICKNESS_MM,
+          max: Math.max(x, beamX) + HALF_THICKNESS_MM,
+        };
+      }),
+    )
+    .sort((first, second) => first.min - second.min);
+  const mergedRanges: Range[] = [];
+  for (const range of ranges) {
+    const previous = mergedRanges.at(-1);
+    if (previous && range.min <= previous.max) previous.max = Math.max(previous.max, range.max);
+    else mergedRanges.push(range);
+  }
+  return mergedRanges;
+}
+
+/** A column that serves one side may graze another that is slightly off parallel; it moves clear of it. */
+function moveOffSides(column: JoistColumn, { edges }: Zone): JoistColumn {
+  const side = edges.find(
+    (edge) =>
+      edge.role === 'side' &&
+      !isTapered(edge) &&
+      edge.start.x <= column.x !== edge.end.x <= column.x,
+  );
+  if (!side) return column;
+  const x =
+    side.direction.y > 0
+      ? Math.max(side.start.x, side.end.x) + POSITION_TOLERANCE_MM
+      : Math.min(side.start.x, side.end.x) - POSITION_TOLERANCE_MM;
+  return { ...column, x };
+}
+
 function listFixedColumns(zone: Zone, spacingMm: number): JoistColumn[] {
   const columns: JoistColumn[] = [];
   for (const side of zone.edges.filter((edge) => edge.role === 'side')) {
@@ -49,16 +101,23 @@ function listFixedColumns(zone: Zone, spacingMm: number): JoistColumn[] {
       inwardSign,
     );
   }
+  for (const { min, max } of listGrazingRanges(zone)) {
+    addFixedColumn(columns, { x: min, kind: 'side' }, -1);
+    addFixedColumn(columns, { x: max, kind: 'side' }, 1);
+  }
   const vertexXs = zone.edges.map((edge) => edge.start.x);
   addFixedColumn(columns, { x: Math.min(...vertexXs) + HALF_THICKNESS_MM, kind: 'limit' }, 1);
   addFixedColumn(columns, { x: Math.max(...vertexXs) - HALF_THICKNESS_MM, kind: 'limit' }, -1);
-  return columns.sort((first, second) => first.x - second.x);
+  return columns
+    .map((column) => moveOffSides(column, zone))
+    .sort((first, second) => first.x - second.x);
 }
 
 /** Measured as a tape hooked on the first joist's outer face reads: 16, 32, 48 in. */
 function listFieldXs(firstX: number, lastX: number, spacingMm: number): number[] {
   const xs = [firstX];
-  while (isGreaterThan(lastX - xs[xs.length - 1], spacingMm)) {
+  const bayCount = divideRoundingUp(lastX - firstX + LUMBER_THICKNESS_MM, spacingMm);
+  while (xs.length < bayCount) {
     const x = firstX - HALF_THICKNESS_MM + xs.length * spacingMm;
     xs.push(isLessThan(lastX - x, MIN_LAST_GAP_MM) ? (xs[xs.length - 1] + lastX) / 2 : x);
   }
@@ -68,7 +127,7 @@ function listFieldXs(firstX: number, lastX: number, spacingMm: number): number[]
 /** Side joists first, then the field between them, restarting the spacing at each. */
 export function listJoistColumns(zone: Zone, spacingMm: number): JoistColumn[] {
   const fixedColumns = listFixedColumns(zone, spacingMm);
-  const columns = fixedColumns
+  return fixedColumns
     .flatMap((column, index): JoistColumn[] => {
       const nextX = fixedColumns[index + 1]?.x ?? column.x;
       return [
@@ -77,6 +136,4 @@ export function listJoistColumns(zone: Zone, spacingMm: number): JoistColumn[] {
       ];
     })
     .filter((column) => column.kind !== 'limit');
-  if (columns.length > 0) return columns;
-  return [{ x: (fixedColumns[0].x + fixedColumns[1].x) / 2, kind: 'field' }];
 }

@@ -8,12 +8,12 @@ import { LUMBER_THICKNESS_MM } from '../../../lumber/sizes';
 import { isGreaterThan } from '../../../units/tolerance';
 import { listChords } from '../zones/chords';
 import type { Zone, ZoneEdge } from '../zones/zone';
-import type { Joist } from './joist';
-import { isTapered, listJoistColumns } from './joistColumns';
+import type { JoistLine } from './joist';
+import { isTapered, listJoistColumns, type JoistColumn } from './joistColumns';
 
 const ALONG_JOISTS: Point = { x: 0, y: 1 };
 
-function createTaperedSideJoist(side: ZoneEdge, zone: Zone): Joist {
+function createTaperedSideJoist(side: ZoneEdge, zone: Zone): JoistLine {
   const centerline = offsetSegment(side, LUMBER_THICKNESS_MM / 2);
   const [first, last] = [
     { edge: zone.edges[side.previousIndex], corner: centerline.start },
@@ -32,23 +32,27 @@ function createTaperedSideJoist(side: ZoneEdge, zone: Zone): Joist {
   };
 }
 
+export function clipColumn({ x, kind }: JoistColumn, zone: Zone): JoistLine[] {
+  return listChords(zone, x).map(({ startY, endY, startEdge, endEdge }) => ({
+    start: { x, y: startY },
+    end: { x, y: endY },
+    direction: ALONG_JOISTS,
+    lengthMm: endY - startY,
+    startEdge,
+    endEdge,
+    isSideJoist: kind === 'side',
+  }));
+}
+
 /** Step 4. Clips each joist column to the zone. The result is in order of x. */
-export function layOutJoists(zone: Zone, spacingMm: number): Joist[] {
+export function layOutJoists(zone: Zone, spacingMm: number): JoistLine[] {
   const taperedJoists = zone.edges
     .filter((edge) => edge.role === 'side' && isTapered(edge))
     .map((side) => createTaperedSideJoist(side, zone));
-  const straightJoists = listJoistColumns(zone, spacingMm).flatMap(({ x, kind }) =>
-    listChords(zone, x).map(({ startY, endY, startEdge, endEdge }) => ({
-      start: { x, y: startY },
-      end: { x, y: endY },
-      direction: ALONG_JOISTS,
-      lengthMm: endY - startY,
-      startEdge,
-      endEdge,
-      isSideJoist: kind === 'side',
-    })),
+  const straightJoists = listJoistColumns(zone, spacingMm).flatMap((column) =>
+    clipColumn(column, zone),
   );
-  const isClearOfSides = (joist: Joist): boolean =>
+  const isClearOfSides = (joist: JoistLine): boolean =>
     joist.startEdge.role !== 'side' &&
     joist.endEdge.role !== 'side' &&
     taperedJoists.every((tapered) =>

@@ -1,12 +1,13 @@
 import { CONTINUITY_FACTOR, EFFECTIVE_SPAN_PER_CARRIED_WIDTH } from '../../../irc/beamSpans';
 import { MAX_CANTILEVER_RATIO } from '../../../irc/joistCantilevers';
+import type { Range } from '../../../units/range';
 import { isSameLength } from '../../../units/tolerance';
 import type { ZoneLayout } from '../beams/layOutBeams';
 import type { ZoneBeam } from '../beams/zoneBeam';
 import type { FrameSettings } from '../frameSettings';
-import { getCantilevers, type SupportedJoist } from '../joists/bearings';
+import { getCantilevers, type Cantilever, type SupportedJoist } from '../joists/bearings';
 import { listJoistJointsMm } from '../joists/joistJoints';
-import { getSkewCosine, type Zone } from '../zones/zone';
+import { getSkewCosine } from '../zones/zone';
 
 export interface BeamLoading {
   /** The input to the beam span table, from the beam's most heavily loaded joist. */
@@ -15,23 +16,32 @@ export interface BeamLoading {
   isDerived: boolean;
 }
 
-/**
- * Where each bearing acts when loads are divided. A ledger acts at the outline. So does a beam
- * along an edge next to a very short span, where its inset is not a real cantilever.
- */
-export function getSupportPositionsMm(supported: SupportedJoist, zone: Zone): number[] {
+/** A joist as the lever rule sees it. Distances are from its start. */
+export interface JoistStatics {
+  supportsMm: number[];
+  /** The stretch that the load is spread over. */
+  loadedRangeMm: Range;
+}
+
+/** A long inset runs on top of a nearly parallel beam, so it does not lever on the span behind it. */
+function isTailLevering({ lengthMm, backSpanMm }: Cantilever, tailMm: number): boolean {
+  return lengthMm > 0 || tailMm <= backSpanMm * MAX_CANTILEVER_RATIO;
+}
+
+/** For reactions, a ledger supports the joist at the outline; span checks use its face. */
+export function getJoistStatics(supported: SupportedJoist): JoistStatics {
   const { joist, bearings } = supported;
-  const positionsMm = bearings.map(({ distanceMm }) => distanceMm);
-  for (const [endIndex, cantilever] of getCantilevers(supported, zone).entries()) {
-    const bearingIndex = endIndex === 0 ? 0 : bearings.length - 1;
-    const outlineMm = endIndex === 0 ? 0 : joist.lengthMm;
-    const hasLongInset =
-      cantilever.lengthMm === 0 &&
-      Math.abs(positionsMm[bearingIndex] - outlineMm) >
-        cantilever.backSpanMm * MAX_CANTILEVER_RATIO;
-    if (bearings[bearingIndex].beam === null || hasLongInset) positionsMm[bearingIndex] = outlineMm;
-  }
-  return positionsMm;
+  const lastIndex = bearings.length - 1;
+  const supportsMm = bearings.map(({ distanceMm }) => distanceMm);
+  if (bearings[0].beam === null) supportsMm[0] = 0;
+  if (bearings[lastIndex].beam === null) supportsMm[lastIndex] = joist.lengthMm;
+
+  const [startCantilever, endCantilever] = getCantilevers(supported);
+  const min = isTailLevering(startCantilever, supportsMm[0]) ? 0 : supportsMm[0];
+  const max = isTailLevering(endCantilever, joist.lengthMm - supportsMm[lastIndex])
+    ? joist.lengthMm
+    : supportsMm[lastIndex];
+  return { supportsMm, loadedRangeMm: { min, max } };
 }
 
 function getEdgeCarriedWidthMm(spanMm: number, cantileverMm: number): number {
@@ -39,34 +49,31 @@ function getEdgeCarriedWidthMm(spanMm: number, cantileverMm: number): number {
 }
 
 /** The length of the joist that each of its bearings carries. */
-function listCarriedWidthsMm(
-  supported: SupportedJoist,
-  zone: Zone,
-  settings: FrameSettings,
-): number[] {
-  const positionsMm = getSupportPositionsMm(supported, zone);
+function listCarriedWidthsMm(supported: SupportedJoist, settings: FrameSettings): number[] {
+  const { supportsMm, loadedRangeMm } = getJoistStatics(supported);
   const jointsMm = listJoistJointsMm(supported, settings);
-  return positionsMm.map((positionMm, index) => {
-    if (index === 0) return getEdgeCarriedWidthMm(positionsMm[1] - positionMm, positionMm);
-    if (index === positionsMm.length - 1)
+  return supportsMm.map((supportMm, index) => {
+    if (index === 0)
+      return getEdgeCarriedWidthMm(supportsMm[1] - supportMm, supportMm - loadedRangeMm.min);
+    if (index === supportsMm.length - 1)
       return getEdgeCarriedWidthMm(
-        positionMm - positionsMm[index - 1],
-        supported.joist.lengthMm - positionMm,
+        supportMm - supportsMm[index - 1],
+        loadedRangeMm.max - supportMm,
       );
-    const halfSpansMm = (positionsMm[index + 1] - positionsMm[index - 1]) / 2;
-    return jointsMm.includes(positionMm) ? halfSpansMm : halfSpansMm * CONTINUITY_FACTOR;
+    const halfSpansMm = (supportsMm[index + 1] - supportsMm[index - 1]) / 2;
+    return jointsMm.includes(supportMm) ? halfSpansMm : halfSpansMm * CONTINUITY_FACTOR;
   });
 }
 
 /** The loading of each of the layout's beams, in their order. */
 export function getBeamLoadings(
-  { zone, beams, supportedJoists }: ZoneLayout,
+  { beams, supportedJoists }: ZoneLayout,
   settings: FrameSettings,
 ): BeamLoading[] {
   const widthByBeam = new Map<ZoneBeam | null, number>();
   const interiorBeams = new Set<ZoneBeam | null>();
   for (const supported of supportedJoists) {
-    listCarriedWidthsMm(supported, zone, settings).forEach((widthMm, index) => {
+    listCarriedWidthsMm(supported, settings).forEach((widthMm, index) => {
       const { beam } = supported.bearings[index];
       widthByBeam.set(beam, Math.max(widthMm, widthByBeam.get(beam) ?? 0));
       if (index > 0 && index < supported.bearings.length - 1) interiorBeams.add(beam);

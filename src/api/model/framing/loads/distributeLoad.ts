@@ -9,7 +9,7 @@ import type { SectionLayout } from '../chooseLayout';
 import type { FrameSettings } from '../frameSettings';
 import type { Post, SupportedBeam } from '../posts/placePosts';
 import { convertToPlan } from '../zones/zone';
-import { getSupportPositionsMm } from './carriedWidths';
+import { getJoistStatics } from './carriedWidths';
 import { getReactionsLb, type SpreadLoad } from './leverRule';
 import { groupSlicesByJoist } from './tributarySlices';
 
@@ -42,16 +42,16 @@ function getBearingLoads(
     for (const [supported, slices] of groupSlicesByJoist(layout)) {
       if (!supported) continue;
       const { joist, bearings } = supported;
-      const positionsMm = getSupportPositionsMm(supported, layout.zone);
+      const { supportsMm, loadedRangeMm } = getJoistStatics(supported);
       const getDistanceMm = (y: number): number =>
-        clampToRange((y - joist.start.y) / joist.direction.y, { min: 0, max: joist.lengthMm });
+        clampToRange((y - joist.start.y) / joist.direction.y, loadedRangeMm);
       for (const { startX, endX, startY, endY } of slices) {
         const sliceLoad = {
           startMm: getDistanceMm(startY),
           endMm: getDistanceMm(endY),
           loadLb: (endX - startX) * (endY - startY) * loadLbPerMm2,
         };
-        getReactionsLb(positionsMm, [sliceLoad]).forEach((loadLb, index) => {
+        getReactionsLb(supportsMm, [sliceLoad]).forEach((loadLb, index) => {
           const loads = loadsByBeam.get(bearings[index].beam) ?? [];
           loads.push({ startX, endX, loadLb });
           loadsByBeam.set(bearings[index].beam, loads);

@@ -3,6 +3,7 @@ import {
   getCrossProduct,
   getDistance,
   getDotProduct,
+  interpolatePoints,
   movePoint,
   type Point,
 } from '../../../geometry/point';
@@ -40,10 +41,15 @@ function findInsideCenter(
       Math.max(0, reachMm - getSignedDistance(center, edge)),
     );
   }
-  const isStillUnderBeam = getDistance(center, post.center) <= (depthMm + settings.beamWidthMm) / 2;
-  return nearEdges.length > 0 && isStillUnderBeam && isPointInRegion(center, section)
-    ? center
-    : post.center;
+  const shiftMm = getDistance(center, post.center);
+  if (shiftMm === 0) return center;
+  // Any further and the post would no longer be under its beam.
+  const limitedCenter = interpolatePoints(
+    post.center,
+    center,
+    Math.min(1, (depthMm * Math.SQRT1_2) / shiftMm),
+  );
+  return isPointInRegion(limitedCenter, section) ? limitedCenter : post.center;
 }
 
 /** Moves each post that stands under an edge or a corner, in place, until its faces are inside the outline. */

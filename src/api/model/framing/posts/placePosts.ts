@@ -6,6 +6,7 @@ import { WARNING_UTILIZATION } from '../../../project/joistBay';
 import { MM_PER_INCH } from '../../../units/conversion';
 import { isAtLeast } from '../../../units/tolerance';
 import type { FrameSettings } from '../frameSettings';
+import { getSkewCosine } from '../zones/zone';
 import { findJunctions } from './junctions';
 import { getBeamSpanLimitMm, type PlanBeam } from './planBeams';
 import { choosePostDistancesMm, OVERHANGS_MM } from './postSpacing';
@@ -13,7 +14,7 @@ import { choosePostDistancesMm, OVERHANGS_MM } from './postSpacing';
 /** A support point of one or more beams, in plan coordinates. On a low deck it is only a pier. */
 export interface Post {
   center: Point;
-  /** Along its first beam. */
+  /** Along the beam that is most nearly square to its joists. */
   direction: Point;
 }
 
@@ -59,6 +60,10 @@ function getMaxBayMm(beam: PlanBeam, settings: FrameSettings): number {
   return spanMm * WARNING_UTILIZATION;
 }
 
+function pickSquarerBeam(first: PlanBeam, second: PlanBeam): PlanBeam {
+  return getSkewCosine(second.zoneBeam) > getSkewCosine(first.zoneBeam) ? second : first;
+}
+
 /** Step 10. One shared post where beams meet; between those, the fewest equal bays. */
 export function placePosts(
   beams: readonly PlanBeam[],
@@ -67,7 +72,10 @@ export function placePosts(
 ): SupportedBeam[] {
   const junctions = findJunctions(beams, settings).map((junction) => ({
     beams: junction.beams,
-    post: { center: junction.center, direction: [...junction.beams][0].direction },
+    post: {
+      center: junction.center,
+      direction: [...junction.beams].reduce(pickSquarerBeam).direction,
+    },
   }));
   return beams.map((beam) => {
     const { start, direction, lengthMm } = beam;

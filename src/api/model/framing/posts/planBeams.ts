@@ -41,8 +41,13 @@ function extendAcrossBoundary(
   const boundaries = beam.zone.edges.filter((edge) => edge.kind === 'zone_boundary');
   const extendEnd = (end: Point, oppositeEnd: Point): Point => {
     const zonePoint = convertToZone(end, beam.zone.joistDirection);
-    if (boundaries.every((edge) => getDistanceToSegment(zonePoint, edge) > POSITION_TOLERANCE_MM))
-      return end;
+    const isOnBoundary = boundaries.some(
+      (edge) =>
+        getDistanceToSegment(zonePoint, edge) <= POSITION_TOLERANCE_MM &&
+        Math.min(getDistance(zonePoint, edge.start), getDistance(zonePoint, edge.end)) >=
+          beam.zone.beamInsetMm - POSITION_TOLERANCE_MM,
+    );
+    if (!isOnBoundary) return end;
     const hit = castRay(
       end,
       getDirection(oppositeEnd, end),

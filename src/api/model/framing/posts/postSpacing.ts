@@ -2,7 +2,7 @@ import { findMinBy } from '../../../collections';
 import { MAX_CANTILEVER_RATIO } from '../../../irc/joistCantilevers';
 import { WARNING_UTILIZATION } from '../../../project/joistBay';
 import { MM_PER_INCH } from '../../../units/conversion';
-import { divideRoundingUp, isAtLeast, isAtMost } from '../../../units/tolerance';
+import { divideRoundingUp, isAtMost, isGreaterThan } from '../../../units/tolerance';
 
 /** Distances are along the beam, from its start. */
 export interface PostSpacingRequest {
@@ -24,12 +24,13 @@ interface EndOption {
   isClearOfHouse: boolean;
 }
 
-export const OVERHANGS_MM = [12, 18, 24, 9, 6].map((overhangIn) => overhangIn * MM_PER_INCH);
+/** In order of preference. 22 in is what remains of 24 in within the limit of an 8 ft bay. */
+export const OVERHANGS_MM = [12, 18, 24, 22, 9, 6].map((overhangIn) => overhangIn * MM_PER_INCH);
 
 /** Weights that order the criteria: clear of the house, few posts, then preferred and equal overhangs. */
 const HOUSE_CONFLICT_COST = 1000;
 const POST_COST = 100;
-const UNEQUAL_OVERHANG_COST = 2.5;
+const UNEQUAL_OVERHANG_COST = 3.5;
 
 /** A beam that ends within a post's width of the post's center has no cantilever to check. */
 export function getBeamCantileverMm(overhangMm: number, postWidthMm: number): number {
@@ -44,7 +45,7 @@ function listEndOptions(request: PostSpacingRequest, isStart: boolean): EndOptio
       : [isStart ? junctionsMm[0] : lengthMm - junctionsMm[junctionsMm.length - 1]];
   const flushOverhangMm = Math.min(postWidthMm / 2, lengthMm / 4);
   const newPostOverhangsMm = [...request.overhangsMm, flushOverhangMm].filter((overhangMm) =>
-    junctionOverhangsMm.every((junctionMm) => isAtLeast(junctionMm - overhangMm, postWidthMm / 2)),
+    junctionOverhangsMm.every((junctionMm) => isGreaterThan(junctionMm, overhangMm)),
   );
   return [...junctionOverhangsMm, ...newPostOverhangsMm].map((overhangMm, preferenceIndex) => ({
     overhangMm,
@@ -74,7 +75,7 @@ function isOverhangAcceptable(
 ): boolean {
   const bayMm = adjacentLengthMm / divideRoundingUp(adjacentLengthMm, maxBayMm);
   return (
-    adjacentLengthMm > 0 &&
+    isGreaterThan(adjacentLengthMm, 0) &&
     isAtMost(
       getBeamCantileverMm(overhangMm, postWidthMm),
       bayMm * MAX_CANTILEVER_RATIO * WARNING_UTILIZATION,

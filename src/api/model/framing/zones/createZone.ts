@@ -22,7 +22,7 @@ export const PARALLEL_SIDE_TOLERANCE_MM = MM_PER_INCH / 2;
 /** Just under cos 45°, so that a wall at exactly 45° gets a ledger. */
 const MIN_LEDGER_SKEW_COSINE = 0.707;
 /** A side joist may lean up to about 15° from the others. */
-const MAX_TAPERED_SIDE_SINE = 0.26;
+export const MAX_TAPERED_SIDE_SINE = 0.26;
 /** Two beams with this share of a width as their inset stay clear of each other. */
 const MAX_INSET_SHARE_OF_WIDTH = 1 / 4;
 

@@ -1,0 +1,180 @@
+import { createTestProject, editTestProject } from '../../../../test/support/createTestProject';
+import { buildFrame } from './buildFrame';
+
+const INCH = 25.4;
+
+function convertToInches(lengthMm) {
+  return Math.round((lengthMm / INCH) * 1000) / 1000;
+}
+
+function buildTestFrame(options, edit = () => {}) {
+  const project = editTestProject(createTestProject(options), edit);
+  return buildFrame(project.sections[0], project);
+}
+
+function createRectangleFt(widthFt, depthFt) {
+  return [
+    [0, 0],
+    [widthFt, 0],
+    [widthFt, depthFt],
+    [0, depthFt],
+  ];
+}
+
+function listMembers(frame, type) {
+  return frame.members.filter((member) => member.type === type);
+}
+
+/** How many members of the type have each length in inches. */
+function countLengths(frame, type) {
+  const counts = {};
+  for (const { lengthMm } of listMembers(frame, type)) {
+    const lengthIn = convertToInches(lengthMm);
+    counts[lengthIn] = (counts[lengthIn] ?? 0) + 1;
+  }
+  return counts;
+}
+
+describe('the default rectangle, 60 in high', () => {
+  const frame = buildTestFrame({ heightIn: 60 });
+
+  test.each([
+    ['joist', { 141: 13 }],
+    ['ledger', { 192: 1 }],
+    ['rim', { 192: 1 }],
+    ['beam', { 192: 2 }],
+    ['post', { 39.5: 3 }],
+    ['blocking', { 14.5: 20, 13.75: 4 }],
+    ['brace', { 33.941: 2 }],
+  ])('has %s lengths and counts of %j', (type, expectedCounts) => {
+    expect(countLengths(frame, type)).toEqual(expectedCounts);
+  });
+
+  test('centers its joists on the 16 in marks between the side joists', () => {
+    const centersIn = listMembers(frame, 'joist').map(({ startMm }) => convertToInches(startMm.x));
+    expect(centersIn).toEqual([0.75, 16, 32, 48, 64, 80, 96, 112, 128, 144, 160, 176, 191.25]);
+  });
+
+  test('sets its posts 24 in back from the front, with 12 in beam overhangs', () => {
+    const centersIn = frame.footings.map(({ centerMm }) =>
+      [centerMm.x, centerMm.y].map(convertToInches),
+    );
+    expect(centersIn).toEqual([
+      [12, 120],
+      [96, 120],
+      [180, 120],
+    ]);
+  });
+
+  test('divides its 9,600 lb between the ledger and the footings by the lever rule', () => {
+    const loadsLb = [frame.ledgerLoadLb, ...frame.footings.map(({ loadLb }) => loadLb)];
+    expect(loadsLb.map(Math.round)).toEqual([3840, 1646, 2469, 1646]);
+  });
+
+  test('sizes every footing for the middle post', () => {
+    expect(frame.footings.map(({ diameterMm }) => convertToInches(diameterMm))).toEqual([
+      20, 20, 20,
+    ]);
+  });
+
+  test.each([
+    [{ kind: 'joist_hanger', style: 'face', count: 11 }],
+    [{ kind: 'joist_hanger', style: 'concealed', count: 2 }],
+    [{ kind: 'joist_tie', count: 13 }],
+    [{ kind: 'ledger_fastener', count: 14 }],
+    [{ kind: 'rim_corner', count: 2 }],
+    [{ kind: 'post_cap', count: 3 }],
+  ])('has the connection %j', (expectedConnection) => {
+    expect(frame.connections).toContainEqual(expect.objectContaining(expectedConnection));
+  });
+});
+
+describe('a frame without a ledger', () => {
+  const makeFreestanding = ({ sections }) => (sections[0].structure.attachment = 'freestanding');
+
+  test('stands on two beams and six posts', () => {
+    const { layout } = buildTestFrame({}, makeFreestanding);
+    expect(layout.beamLines.map(({ postCenters }) => postCenters.length)).toEqual([3, 3]);
+  });
+
+  test('braces each of its four end posts in both directions', () => {
+    expect(listMembers(buildTestFrame({ heightIn: 60 }, makeFreestanding), 'brace')).toHaveLength(
+      8,
+    );
+  });
+
+  test('results from boards at 90°', () => {
+    expect(buildTestFrame({ boardAngleDeg: 90 }).layout.ledger).toBeNull();
+  });
+});
+
+test('boards at 90° turn the joists parallel to the house', () => {
+  expect(countLengths(buildTestFrame({ boardAngleDeg: 90 }), 'joist')).toEqual({ 189: 10 });
+});
+
+describe('a low deck', () => {
+  test('keeps its drop beam on raised piers when a post would be under 6 in', () => {
+    const { footings } = buildTestFrame({ heightIn: 24 });
+    expect(convertToInches(footings[0].pierTopMm)).toBe(5.5);
+  });
+
+  test('gets a flush beam when there is no room for a drop beam', () => {
+    expect(buildTestFrame({ heightIn: 12 }).layout.beamStyle).toBe('flush');
+  });
+
+  test.each([0, 12, 24])('has no posts at %i in', (heightIn) => {
+    expect(listMembers(buildTestFrame({ heightIn }), 'post')).toEqual([]);
+  });
+
+  test('hangs its joists between the ledger and a flush beam that replaces the rim', () => {
+    expect(countLengths(buildTestFrame({ heightIn: 12 }), 'joist')).toEqual({ 139.5: 13 });
+  });
+});
+
+describe('members longer than the stock', () => {
+  const limitStockTo16Ft = ({ priceList }) => (priceList.stockLengthsFt.wood = [8, 12, 16]);
+  const wideOptions = { outlineFt: createRectangleFt(18, 14), houseEdgeIndexes: [] };
+
+  test('are all jointed to fit it', () => {
+    const { members } = buildTestFrame(wideOptions, limitStockTo16Ft);
+    expect(members.filter(({ lengthMm }) => convertToInches(lengthMm) > 192)).toEqual([]);
+  });
+
+  test('splice the plies of a beam over different posts', () => {
+    const frame = buildTestFrame({ outlineFt: createRectangleFt(24, 12) });
+    const pieceEndsIn = listMembers(frame, 'beam').map(({ endMm }) => convertToInches(endMm.x));
+    const postsIn = frame.footings.map(({ centerMm }) => convertToInches(centerMm.x));
+    expect({ pieceEndsIn, postsIn }).toEqual({
+      pieceEndsIn: [100, 288, 188, 288],
+      postsIn: [12, 100, 188, 276],
+    });
+  });
+
+  test('lap joists 6 in past an interior beam, and butt the two side joists over it', () => {
+    const frame = buildTestFrame({ outlineFt: createRectangleFt(16, 22), cantileverIn: 22.5 });
+    expect(countLengths(frame, 'joist')).toEqual({ 120: 2, 141: 2, 126: 11, 147: 11 });
+  });
+});
+
+test('a joist that ends on a 45° rim is listed to its long point, with the angle', () => {
+  const joist = listMembers(buildTestFrame({ shapeType: 'chamfer' }), 'joist')[1];
+  // 112 in of outline at x = 16, less the ledger and 1.5 ÷ cos 45°, plus half the bevel.
+  expect([convertToInches(joist.lengthMm), Math.round(joist.cutAnglesDeg[1])]).toEqual([
+    109.129, 45,
+  ]);
+});
+
+test('a deck around a house corner gets a ledger on each wall', () => {
+  expect(countLengths(buildTestFrame({ shapeType: 'wrap_around' }), 'ledger')).toEqual({
+    192: 1,
+    144: 1,
+  });
+});
+
+test('a symmetric flush frame needs as many left as right skewed hangers', () => {
+  const { connections } = buildTestFrame({ shapeType: 'gazebo' });
+  const counts = ['skewed_left', 'skewed_right'].map(
+    (style) => connections.find((connection) => connection.style === style).count,
+  );
+  expect(counts).toEqual([6, 6]);
+});
