@@ -6,7 +6,9 @@ import {
   findCrossingMm,
   getLongestSpanMm,
   hasAcceptableCantilevers,
+  insertBearing,
   supportJoist,
+  type SupportedJoist,
 } from '../joists/bearings';
 import type { Joist } from '../joists/joist';
 import type { Zone } from '../zones/zone';
@@ -15,12 +17,7 @@ import { addAndJoinBeam, MAX_BRIDGED_GAP_MM } from './joinBeams';
 import { createZoneBeam, getBeamPoint, type ZoneBeam } from './zoneBeam';
 import type { ZoneFraming } from './zoneFraming';
 
-function isJoistAcceptable(
-  joist: Joist,
-  beams: readonly ZoneBeam[],
-  { settings }: ZoneFraming,
-): boolean {
-  const supported = supportJoist(joist, beams);
+function isJoistAcceptable(supported: SupportedJoist, { settings }: ZoneFraming): boolean {
   const maxSpanMm = Math.min(
     settings.allowableJoistSpanMm * WARNING_UTILIZATION,
     settings.structure.maxJoistBayMm ?? Infinity,
@@ -58,29 +55,55 @@ function extendOver(
     : createZoneBeam(start, end, neighbor.isRequired);
 }
 
+/** A quick test of whether extending `neighbor` could help, before any obstacle is looked for. */
+function couldCarry(
+  { joist, bearings }: SupportedJoist,
+  neighbor: ZoneBeam,
+  removed: ZoneBeam,
+  framing: ZoneFraming,
+): boolean {
+  const beam = {
+    ...neighbor,
+    start: getBeamPoint(neighbor, removed.start.x),
+    end: getBeamPoint(neighbor, removed.end.x),
+  };
+  const distanceMm = findCrossingMm(joist, beam);
+  if (distanceMm === null) return false;
+  const newBearings = [...bearings];
+  insertBearing(newBearings, { distanceMm, beam });
+  return isJoistAcceptable({ joist, bearings: newBearings }, framing);
+}
+
 /** The beams without `removed`, with one neighbor extended if need be; null when a joist needs it. */
 function removeBeam(
   removed: ZoneBeam,
   beams: readonly ZoneBeam[],
   framing: ZoneFraming,
 ): ZoneBeam[] | null {
-  const isAcceptableOver = (beam: ZoneBeam, candidateBeams: readonly ZoneBeam[]): boolean =>
-    framing.joists.every(
+  const findFaultyJoist = (
+    overBeam: ZoneBeam,
+    candidateBeams: readonly ZoneBeam[],
+  ): Joist | undefined =>
+    framing.joists.find(
       (joist) =>
-        findCrossingMm(joist, beam) === null || isJoistAcceptable(joist, candidateBeams, framing),
+        findCrossingMm(joist, overBeam) !== null &&
+        !isJoistAcceptable(supportJoist(joist, candidateBeams), framing),
     );
 
   const remainingBeams = beams.filter((beam) => beam !== removed);
-  if (isAcceptableOver(removed, remainingBeams)) return remainingBeams;
+  const faultyJoist = findFaultyJoist(removed, remainingBeams);
+  if (!faultyJoist) return remainingBeams;
 
+  const faulty = supportJoist(faultyJoist, remainingBeams);
   for (const neighbor of remainingBeams) {
     if (!areSegmentBoundsNear(neighbor, removed, MAX_BRIDGED_GAP_MM)) continue;
+    if (!couldCarry(faulty, neighbor, removed, framing)) continue;
     const otherBeams = remainingBeams.filter((beam) => beam !== neighbor);
     const extended = extendOver(neighbor, removed, framing.zone, otherBeams);
     if (!extended) continue;
     const candidateBeams = addAndJoinBeam(otherBeams, extended, framing.zone);
     const joined = candidateBeams[candidateBeams.length - 1];
-    if (isAcceptableOver(removed, candidateBeams) && isAcceptableOver(joined, candidateBeams))
+    if (!findFaultyJoist(removed, candidateBeams) && !findFaultyJoist(joined, candidateBeams))
       return candidateBeams;
   }
   return null;

@@ -52,7 +52,12 @@ function listEdgeCuts(end: Point, { zone }: SupportedBeam): Line[] {
   const zonePoint = convertToZone(end, zone.joistDirection);
   return zone.edges.flatMap((edge) => {
     const offsetMm = edge.role === 'ledger' ? LUMBER_THICKNESS_MM : 0;
-    if (getDistanceToSegment(zonePoint, edge) > offsetMm + POSITION_TOLERANCE_MM) return [];
+    const isBesideEdge = getDistanceToSegment(zonePoint, edge) <= offsetMm + POSITION_TOLERANCE_MM;
+    // A beam that ends at the tip of a ledger passes it.
+    const isAtLedgerTip =
+      offsetMm > 0 &&
+      [edge.start, edge.end].some((tip) => getDistance(tip, zonePoint) <= POSITION_TOLERANCE_MM);
+    if (!isBesideEdge || isAtLedgerTip) return [];
     return [
       offsetLine(
         { start: convertToPlan(edge.start, zone), direction: convertToPlan(edge.direction, zone) },

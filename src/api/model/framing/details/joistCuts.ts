@@ -1,5 +1,5 @@
 import { getCrossProduct, subtractPoints, type Point } from '../../../geometry/point';
-import type { Segment } from '../../../geometry/segment';
+import { offsetSegment, type Segment } from '../../../geometry/segment';
 import { LUMBER_THICKNESS_MM } from '../../../lumber/sizes';
 import { clampToRange } from '../../../units/range';
 import type { ZoneBeam } from '../beams/zoneBeam';
@@ -24,7 +24,8 @@ import {
 function cutToFace(axis: Line, member: Segment & { direction: Point }, offsetMm: number): PieceEnd {
   const cut = cutAlong(axis, offsetLine(member, offsetMm));
   if (!isSteep(member)) return cut;
-  const endsMm = [member.start, member.end].map((end) => getDistanceAlong(axis, end));
+  const face = offsetSegment(member, offsetMm);
+  const endsMm = [face.start, face.end].map((end) => getDistanceAlong(axis, end));
   const distanceMm = clampToRange(cut.distanceMm, {
     min: Math.min(...endsMm),
     max: Math.max(...endsMm),

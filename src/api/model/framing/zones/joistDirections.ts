@@ -7,7 +7,7 @@ import type { ZoneRegion } from './splitIntoZones';
 
 const FREESTANDING_CANDIDATE_COUNT = 4;
 /** Bounds the search on a regular polygon, where every edge ties. */
-const MAX_CANDIDATE_COUNT = 6;
+const MAX_CANDIDATE_COUNT = 5;
 
 /**
  * Step 2. The joist directions worth trying: square to the longest house edge or, without one, to
