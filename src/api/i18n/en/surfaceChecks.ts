@@ -21,6 +21,10 @@ export const surfaceChecks = {
     missing:
       'The railing is off on an edge with a drop of {{dropMm}}. Any drop over {{limitMm}} needs one.',
   },
+  guard_level_gap: {
+    title: 'Gap between levels',
+    open: 'There is an opening {{gapMm}} high under the upper level, above a drop of {{dropMm}}. Close it with skirt boards, which are not in the materials list.',
+  },
   guard_opening: {
     title: 'Baluster spacing',
     within: 'The widest gap is {{actualMm}}, so a {{allowableMm}} sphere cannot pass.',

@@ -24,6 +24,10 @@ export const surfaceChecks: typeof english = {
     missing:
       'La baranda está desactivada en un lado con un desnivel de {{dropMm}}. Es obligatoria si el desnivel supera {{limitMm}}.',
   },
+  guard_level_gap: {
+    title: 'Abertura entre niveles',
+    open: 'Hay una abertura de {{gapMm}} de alto bajo el nivel superior, sobre un desnivel de {{dropMm}}. Ciérrela con tablas, que no están en la lista de materiales.',
+  },
   guard_opening: {
     title: 'Separación de balaustres',
     within:

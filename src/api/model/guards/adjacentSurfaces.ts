@@ -4,7 +4,7 @@ import { createLocalAxes, getBoundsRing, getLocalRing } from '../../geometry/loc
 import { getDirection } from '../../geometry/point';
 import { getRings, getRingSegments } from '../../geometry/polygon';
 import { getSegmentLength, type Segment } from '../../geometry/segment';
-import { DROP_REACH_MM } from '../../irc/guardLimits';
+import { DROP_REACH_MM, isGuardRequired } from '../../irc/guardLimits';
 import type { Section } from '../../project/sectionSchema';
 import type { Range } from '../../units/range';
 import { isAtLeast } from '../../units/tolerance';
@@ -13,8 +13,8 @@ import { isAtLeast } from '../../units/tolerance';
 export interface AdjacentSurface extends Range {
   /** The lowest surface within 36 in, above grade. */
   lowestMm: number;
-  /** The elevation of the section that touches the stretch; null when none does. */
-  abuttingMm: number | null;
+  /** The section that touches the stretch; null when none does. */
+  abuttingSection: Section | null;
 }
 
 /** Where a line at `x` is inside the polygon: its total length, and whether it reaches y = 0. */
@@ -42,7 +42,7 @@ export function findAdjacentSurfaces(
   const axes = createLocalAxes(segment.start, getDirection(segment.start, segment.end));
   const reach = getBoundsRing({ minX: 0, minY: -DROP_REACH_MM, maxX: lengthMm, maxY: 0 });
   const neighbors = sections.map((section) => ({
-    elevationMm: section.elevationMm,
+    section,
     rings: clipToConvexRing(
       getRings(section).map((ring) => getLocalRing(axes, ring)),
       reach,
@@ -56,23 +56,30 @@ export function findAdjacentSurfaces(
     if (max - min <= CONTACT_TOLERANCE_MM) continue;
     const middleX = (min + max) / 2;
     const chords = neighbors
-      .map(({ elevationMm, rings }) => ({ elevationMm, ...measureChord(rings, middleX) }))
+      .map(({ section, rings }) => ({ section, ...measureChord(rings, middleX) }))
       .filter((chord) => chord.lengthMm > CONTACT_TOLERANCE_MM);
     const coveredMm = sumBy(chords, (chord) => chord.lengthMm);
     const isGradeInReach = coveredMm < DROP_REACH_MM - CONTACT_TOLERANCE_MM;
     surfaces.push({
       min,
       max,
-      lowestMm: isGradeInReach ? 0 : Math.min(...chords.map((chord) => chord.elevationMm)),
-      abuttingMm: chords.find((chord) => chord.isAbutting)?.elevationMm ?? null,
+      lowestMm: isGradeInReach ? 0 : Math.min(...chords.map((chord) => chord.section.elevationMm)),
+      abuttingSection: chords.find((chord) => chord.isAbutting)?.section ?? null,
     });
     min = max;
   }
   return surfaces;
 }
 
-/** The fall from `elevationMm`; null beside a section that is at least as high, where none is open. */
-export function getDropMm(surface: AdjacentSurface, elevationMm: number): number | null {
-  const isClosed = surface.abuttingMm !== null && isAtLeast(surface.abuttingMm, elevationMm);
-  return isClosed ? null : elevationMm - surface.lowestMm;
+/**
+ * The fall from `elevationMm`; null where the side is closed by a section up to 30 in higher. A
+ * person can fall through under a section that is higher still, so there the drop is to grade.
+ */
+export function getDropMm(
+  { abuttingSection, lowestMm }: AdjacentSurface,
+  elevationMm: number,
+): number | null {
+  if (!abuttingSection || !isAtLeast(abuttingSection.elevationMm, elevationMm))
+    return elevationMm - lowestMm;
+  return isGuardRequired(abuttingSection.elevationMm - elevationMm) ? elevationMm : null;
 }

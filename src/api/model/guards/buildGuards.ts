@@ -12,7 +12,12 @@ import { assignFindings } from '../checks/surfaceCheck';
 import type { UnmarkedMember } from '../member';
 import { createMemberList, type MemberList } from '../memberList';
 import { createPlumbSolid } from '../solids';
-import { checkBalusterGap, checkGuardPosts, checkGuardRequired } from './guardChecks';
+import {
+  checkBalusterGap,
+  checkGapUnderSection,
+  checkGuardPosts,
+  checkGuardRequired,
+} from './guardChecks';
 import {
   getCapUndersideMm,
   getGuardHeightMm,
@@ -115,6 +120,7 @@ export function buildGuards(
       rings.flat(),
       openings.map(({ sideDropMm }) => sideDropMm),
     ),
+    ...checkGapUnderSection(rings.flat(), section.elevationMm),
     ...checkBalusterGap(
       runs.flatMap(({ bays }) => bays),
       GUARD_SPHERE_MM,

@@ -1,6 +1,7 @@
 import { findMinBy } from '../../collections';
 import { getLocalPoint } from '../../geometry/localAxes';
 import {
+  GUARD_SPHERE_MM,
   isGuardRequired,
   MAX_GUARD_POST_SPACING_MM,
   MAX_UNGUARDED_DROP_MM,
@@ -29,6 +30,21 @@ export function checkGuardRequired(
   return isMissing
     ? [createFinding('guard_required', 'fail', 'missing', details)]
     : [createFinding('guard_required', 'pass', 'provided', details)];
+}
+
+/** Empty unless the sphere passes under a higher section's rim, above a drop that needs a guard. */
+export function checkGapUnderSection(
+  edges: readonly GuardedEdge[],
+  elevationMm: number,
+): Finding[] {
+  const gapMm = Math.max(...edges.map((edge) => edge.gapUnderSectionMm));
+  if (!isGuardRequired(elevationMm) || isLessThan(gapMm, GUARD_SPHERE_MM)) return [];
+  const details = {
+    codeSection: 'R312.1.3',
+    isEstimate: true,
+    values: { gapMm, dropMm: elevationMm },
+  };
+  return [createFinding('guard_level_gap', 'warn', 'open', details)];
 }
 
 /** A gap equal to the sphere lets it pass, so it fails. Empty when there are no bays. */

@@ -1,6 +1,7 @@
 import { CONTACT_TOLERANCE_MM } from '../../geometry/halfPlane';
 import type { OutlineEdge } from '../../geometry/outline';
 import { GUARD_SPHERE_MM, isGuardRequired } from '../../irc/guardLimits';
+import { ACTUAL_SIZES, BOARD_THICKNESS_MM } from '../../lumber/sizes';
 import type { Section } from '../../project/sectionSchema';
 import type { Range } from '../../units/range';
 import { findAdjacentSurfaces, getDropMm } from './adjacentSurfaces';
@@ -19,6 +20,8 @@ export interface GuardedEdge {
   spans: Range[];
   /** True when the guard is switched off where the code requires one. */
   isGuardMissing: boolean;
+  /** The tallest unguarded opening between the boards and the rim of a higher section; 0 if none. */
+  gapUnderSectionMm: number;
 }
 
 function subtractRanges(range: Range, removedRanges: readonly Range[]): Range[] {
@@ -34,18 +37,28 @@ function subtractRanges(range: Range, removedRanges: readonly Range[]): Range[] 
   );
 }
 
+function getRimBottomMm({ elevationMm, decking, structure }: Section): number {
+  return (
+    elevationMm -
+    BOARD_THICKNESS_MM[decking.boardThickness] -
+    ACTUAL_SIZES[structure.joistSize].depthMm
+  );
+}
+
 export function planGuardedEdge(
   section: Section,
   edge: OutlineEdge,
   otherSections: readonly Section[],
   openings: readonly GuardOpening[],
 ): GuardedEdge {
-  if (edge.isHouseEdge) return { edge, dropMm: 0, spans: [], isGuardMissing: false };
+  if (edge.isHouseEdge)
+    return { edge, dropMm: 0, spans: [], isGuardMissing: false, gapUnderSectionMm: 0 };
 
   const unguardedRanges: Range[] = openings.filter(({ edgeId }) => edgeId === edge.id);
   const requiredRanges: Range[] = [];
   let maxDropMm = 0;
-  for (const surface of findAdjacentSurfaces(edge, otherSections)) {
+  const surfaces = findAdjacentSurfaces(edge, otherSections);
+  for (const surface of surfaces) {
     const dropMm = getDropMm(surface, section.elevationMm);
     if (dropMm === null) {
       unguardedRanges.push(surface);
@@ -62,8 +75,18 @@ export function planGuardedEdge(
   const mode = getGuardMode(section, edge.id);
   const wholeEdge = { min: 0, max: edge.lengthMm };
   if (mode !== 'on') unguardedRanges.push(...subtractRanges(wholeEdge, requiredRanges));
-  const spans = subtractRanges(wholeEdge, unguardedRanges);
-  return mode === 'off'
-    ? { edge, dropMm: maxDropMm, spans: [], isGuardMissing: spans.length > 0 }
-    : { edge, dropMm: maxDropMm, spans, isGuardMissing: false };
+  const plannedSpans = subtractRanges(wholeEdge, unguardedRanges);
+  const spans = mode === 'off' ? [] : plannedSpans;
+  const gapsMm = surfaces.flatMap((surface) =>
+    surface.abuttingSection && subtractRanges(surface, spans).length > 0
+      ? getRimBottomMm(surface.abuttingSection) - section.elevationMm
+      : [],
+  );
+  return {
+    edge,
+    dropMm: maxDropMm,
+    spans,
+    isGuardMissing: spans.length < plannedSpans.length,
+    gapUnderSectionMm: Math.max(0, ...gapsMm),
+  };
 }

@@ -75,6 +75,34 @@ describe('where a guard goes', () => {
     ]);
   });
 
+  test('a level is guarded where one could fall through under a much higher level', () => {
+    const model = buildEditedModel(
+      { shapeType: 'multi_level', heightIn: 96 },
+      setElevation('section-2', parseMm('48"')),
+    );
+    const runs = model.guardRuns.filter(
+      ({ sectionId, edgeId }) => sectionId === 'section-2' && edgeId === 'back',
+    );
+    expect(runs.map(({ start, end }) => [start.x, end.x].map(convertToInches))).toEqual([
+      [0, 42.5],
+      [101.5, 144],
+    ]);
+  });
+
+  test.each([
+    [60, undefined],
+    [62, 'warn'],
+  ])(
+    'the gap between a 48 in level and the rim of one %i in high is %s',
+    (heightIn, expectedStatus) => {
+      const model = buildEditedModel(
+        { shapeType: 'multi_level', heightIn },
+        setElevation('section-2', parseMm('48"')),
+      );
+      expect(findCheck(model, 'guard_level_gap')?.status).toBe(expectedStatus);
+    },
+  );
+
   test('a stair splits a run at its clear width', () => {
     const runs = buildEditedModel({ stairEdgeIndex: 2 }).guardRuns.filter(
       ({ edgeId }) => edgeId === 'front',

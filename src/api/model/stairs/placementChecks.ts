@@ -1,10 +1,10 @@
 // The checks of where a stair stands. They need no frame, so they can also choose its position.
 import { sumBy } from '../../collections';
 import { getAreaInConvexRingMm2, overlapsConvexRing } from '../../geometry/halfPlane';
-import { createLocalAxes, getPlanRectangle } from '../../geometry/localAxes';
+import { createLocalAxes, getLocalRing, getPlanRectangle } from '../../geometry/localAxes';
 import { getRegionEdges } from '../../geometry/outline';
 import type { Point } from '../../geometry/point';
-import { getRings, getSignedArea } from '../../geometry/polygon';
+import { getBounds, getRings, getSignedArea } from '../../geometry/polygon';
 import { MIN_LANDING_DEPTH_MM } from '../../irc/stairLimits';
 import { LUMBER_THICKNESS_MM } from '../../lumber/sizes';
 import type { Section } from '../../project/sectionSchema';
@@ -26,17 +26,6 @@ export interface StairSurroundings {
 const AREA_TOLERANCE_MM2 = 100;
 const GUARD_INSET_MM = LUMBER_THICKNESS_MM + POST_WIDTH_MM;
 
-export function getStairOpenings(flights: readonly Flight[], section: Section): StairOpening[] {
-  return flights
-    .filter((flight) => flight.section === section)
-    .map(({ stair, offsetMm, sides }) => ({
-      edgeId: stair.edgeId,
-      min: offsetMm,
-      max: offsetMm + stair.widthMm,
-      sideDropMm: Math.max(0, ...sides.map(({ dropMm }) => dropMm ?? 0)),
-    }));
-}
-
 /** The flight with its nosing, and with `guardWidthMm` more on each side that has posts. */
 function getOccupiedRing(flight: Flight, guardWidthMm: number): Point[] {
   const { axes, runMm, sides, stair, treadBoards } = flight;
@@ -47,6 +36,28 @@ function getOccupiedRing(flight: Flight, guardWidthMm: number): Point[] {
     minY: -getMarginMm('start'),
     maxX: runMm + treadBoards.nosingMm,
     maxY: stair.widthMm + getMarginMm('end'),
+  });
+}
+
+/** Where a flight from a higher section, with its guards, crosses an edge of the one it lands on. */
+function getLandingOpenings(flight: Flight, section: Section): StairOpening[] {
+  const [firstCorner, , , lastCorner] = getOccupiedRing(flight, CAP_WIDTH_MM);
+  return getRegionEdges(section).flatMap((edge) => {
+    const axes = createLocalAxes(edge.start, edge.direction);
+    const { minX, minY, maxX, maxY } = getBounds(getLocalRing(axes, [firstCorner, lastCorner]));
+    const isOnEdge = isSameLength(minY, 0) && isSameLength(maxY, 0);
+    return isOnEdge ? [{ edgeId: edge.id, min: minX, max: maxX, sideDropMm: 0 }] : [];
+  });
+}
+
+/** The openings that stairs need in the guards of `section`. */
+export function getStairOpenings(flights: readonly Flight[], section: Section): StairOpening[] {
+  return flights.flatMap((flight) => {
+    if (flight.landingSection === section) return getLandingOpenings(flight, section);
+    if (flight.section !== section) return [];
+    const { stair, offsetMm, sides } = flight;
+    const sideDropMm = Math.max(0, ...sides.map(({ dropMm }) => dropMm ?? 0));
+    return [{ edgeId: stair.edgeId, min: offsetMm, max: offsetMm + stair.widthMm, sideDropMm }];
   });
 }
 
