@@ -1,5 +1,6 @@
 import { sumBy } from '../collections';
-import { findProfitablePatterns, MAX_TABLE_SIZE } from './knapsack';
+import { MAX_EXACT_CAPACITY, solveKnapsack } from './knapsack';
+import { getLowerBound } from './lowerBound';
 import {
   compareDescending,
   findCheapestStock,
@@ -68,13 +69,13 @@ function createSubstitutionColumns(rowCount: number): Column[] {
   }));
 }
 
-/** Gilmore and Gomory's column generation. */
+/** Gilmore and Gomory's column generation. `maxValues` is null when it stops short of the optimum. */
 async function generateColumns(
   stocks: readonly Stock[],
   rows: readonly Demand[],
   pivotBudget: number,
   yieldIfDue: YieldIfDue,
-): Promise<{ basis: Basis; remainingPivotCount: number }> {
+): Promise<{ basis: Basis; remainingPivotCount: number; maxValues: number[] | null }> {
   const tolerance = getCostTolerance(stocks);
   const sizes = rows.map(({ size }) => size);
   const substitutions = createSubstitutionColumns(rows.length);
@@ -84,14 +85,14 @@ async function generateColumns(
   );
   let remainingPivotCount = pivotBudget;
   while (remainingPivotCount > 0) {
-    const patterns = await findProfitablePatterns(
+    const { patterns, maxValues } = await solveKnapsack(
       stocks,
       sizes,
       basis.duals,
       tolerance,
       yieldIfDue,
     );
-    if (patterns.length === 0) break;
+    if (patterns.length === 0) return { basis, remainingPivotCount, maxValues };
     remainingPivotCount -= Math.ceil(rows.length / KNAPSACK_ROWS_PER_PIVOT);
     const candidates = [...substitutions, ...patterns];
     for (let pivotIndex = 0; pivotIndex < candidates.length; pivotIndex++) {
@@ -102,17 +103,7 @@ async function generateColumns(
       await yieldIfDue();
     }
   }
-  return { basis, remainingPivotCount };
-}
-
-function getGreatestCommonDivisor(first: number, second: number): number {
-  return second === 0 ? first : getGreatestCommonDivisor(second, first % second);
-}
-
-/** Whole boards cost a multiple of their prices' common divisor, such as the price of 2 ft. */
-function roundUpToReachableCost(stocks: readonly Stock[], fractionalCost: number): number {
-  const step = stocks.map(({ cost }) => cost).reduce(getGreatestCommonDivisor);
-  return Math.ceil((fractionalCost - getCostTolerance(stocks)) / step) * step;
+  return { basis, remainingPivotCount, maxValues: null };
 }
 
 /** `demands` descend in size. */
@@ -123,7 +114,7 @@ export async function solveRelaxation(
   yieldIfDue: YieldIfDue,
 ): Promise<Relaxation> {
   const rows = mergeSimilarSizes(demands);
-  const { basis, remainingPivotCount } = await generateColumns(
+  const { basis, remainingPivotCount, maxValues } = await generateColumns(
     stocks,
     rows,
     pivotBudget,
@@ -144,10 +135,10 @@ export async function solveRelaxation(
   }
 
   const isExact =
-    remainingPivotCount > 0 &&
+    maxValues !== null &&
     rows === demands &&
-    stocks[stocks.length - 1].capacity <= MAX_TABLE_SIZE;
+    stocks[stocks.length - 1].capacity <= MAX_EXACT_CAPACITY;
   const fractionalCost = sumBy(demands, ({ size, count }) => valueBySize[size] * count);
-  const lowerBound = isExact ? roundUpToReachableCost(stocks, fractionalCost) : 0;
+  const lowerBound = isExact ? getLowerBound(stocks, maxValues, fractionalCost) : 0;
   return { patterns, valueBySize, lowerBound, remainingPivotCount };
 }

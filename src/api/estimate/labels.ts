@@ -21,10 +21,13 @@ const NOMINAL_BOARD_WIDTHS_IN = [
 function formatProductSize(product: StockProduct, units: UnitSystem): string {
   if (product.kind !== 'decking') return product.size;
   const { size, widthMm } = product;
+  const thickness = size === '2x' ? '2' : size;
   const width = NOMINAL_BOARD_WIDTHS_IN.find(({ actual }) =>
     isSameLength(actual * MM_PER_INCH, widthMm),
   );
-  return width ? `${size}x${width.nominal}` : `${size} × ${formatShortLength(widthMm, units)}`;
+  return width
+    ? `${thickness}x${width.nominal}`
+    : `${thickness} × ${formatShortLength(widthMm, units)}`;
 }
 
 /** Such as `2x8 treated southern pine`. */

@@ -32,6 +32,9 @@ function getSpares(
 /** One line per purchased length of the plan, shortest first. `rows` are the plan's pieces. */
 export function createStockLines(plan: StockPlan, rows: readonly CutListRow[]): BillLine[] {
   const spares = getSpares(plan, rows);
+  // A 1x8 is a riser board, which is bought to match the decking.
+  const category =
+    plan.product.kind === 'decking' || plan.product.size === '1x8' ? 'decking' : 'lumber';
   return [...groupBy(plan.patterns, ({ stockLengthFt }) => stockLengthFt)]
     .sort(([firstFt], [secondFt]) => firstFt - secondFt)
     .map(([lengthFt, patterns]) => {
@@ -39,7 +42,7 @@ export function createStockLines(plan: StockPlan, rows: readonly CutListRow[]): 
       const requiredQuantity = sumBy(patterns, ({ boardCount }) => boardCount);
       return {
         id: getItemId(item),
-        category: plan.product.kind === 'decking' ? 'decking' : 'lumber',
+        category,
         item,
         requiredQuantity,
         measure: 'count',

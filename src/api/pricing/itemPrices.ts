@@ -61,3 +61,9 @@ export function setRatePerFoot(product: StockProduct, centsPerFoot: number): Pri
     delete draft.pieceCents[getPiecePriceKey(product)];
   };
 }
+
+export function updatePriceList(changes: Partial<PriceList>): PriceListEdit {
+  return (draft) => {
+    Object.assign(draft, changes);
+  };
+}

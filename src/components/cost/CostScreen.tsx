@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { describeItem } from '../../api/estimate/labels';
+import { useEstimate } from '../../hooks/useEstimate';
+import { useProjectPrices } from '../../hooks/usePriceList';
+import { AppText } from '../common/AppText';
+import { Banner } from '../common/Banner';
+import { Card } from '../common/Card';
+import { FormScreen } from '../common/FormScreen';
+import { LoadingState } from '../common/LoadingState';
+import { SPACING } from '../common/theme';
+import { CategoryCard } from './CategoryCard';
+import { DefaultPriceActions } from './DefaultPriceActions';
+import { ExtraLinesCard } from './ExtraLinesCard';
+import { RateFields } from './RateFields';
+import { TotalCard } from './TotalCard';
+import { YardCard } from './YardCard';
+
+export function CostScreen(): ReactElement {
+  const { t } = useTranslation();
+  const editor = useProjectPrices();
+  const { estimate, isRecalculating } = useEstimate();
+  if (!estimate) return <LoadingState message={t('common.calculating')} />;
+
+  const { cost } = estimate;
+  const unpricedLines = cost.categories
+    .flatMap(({ lines }) => lines)
+    .filter(({ unitPriceCents }) => unitPriceCents === 0);
+  return (
+    <FormScreen>
+      <TotalCard cost={cost} isRecalculating={isRecalculating} />
+      {unpricedLines.length > 0 && (
+        <Banner
+          tone="warn"
+          message={t('cost.zeroPrices', {
+            count: unpricedLines.length,
+            first: describeItem(unpricedLines[0].item, t, editor.units),
+          })}
+        />
+      )}
+      <Card>
+        <RateFields editor={editor} />
+      </Card>
+      <View style={styles.prices}>
+        <AppText variant="heading" role="heading">
+          {t('cost.unitPrices')}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t('cost.unitPricesNote')}
+        </AppText>
+        {cost.categories.map((costCategory) => (
+          <CategoryCard key={costCategory.category} editor={editor} costCategory={costCategory} />
+        ))}
+      </View>
+      <ExtraLinesCard />
+      <YardCard editor={editor} />
+      <DefaultPriceActions />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({ prices: { gap: SPACING.sm } });
