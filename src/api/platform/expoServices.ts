@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import type { Services } from '../services';
+import { filePicker } from './filePicker';
+import { files } from './files';
+import { getDeviceLocale } from './locale';
+import { share } from './share';
+
+/** The services whose native code is part of the Expo SDK, and so also of Expo Go. */
+export const expoServices: Omit<Services, 'secureStorage' | 'subscription'> = {
+  storage: AsyncStorage,
+  files,
+  filePicker,
+  share,
+  clock: { getDate: () => new Date() },
+  ids: { createId: randomUUID },
+  locale: getDeviceLocale(),
+};
