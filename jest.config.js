@@ -1,3 +1,6 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
+
 const ES_MODULE_PACKAGES = [
   'three',
   'clipper2-ts',
@@ -6,14 +9,54 @@ const ES_MODULE_PACKAGES = [
   'fast-xml-builder',
   'xml-naming',
 ];
+const REACT_NATIVE_PACKAGE_PREFIXES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+];
+
+function createIgnorePatterns(transformedPackages) {
+  return [
+    `/node_modules/(?!(${transformedPackages.join('|')}))`,
+    '/node_modules/@react-native/babel-preset/',
+  ];
+}
+
+function createScreenProject(displayName, { watchPlugins, ...preset }) {
+  return {
+    ...preset,
+    displayName,
+    testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.ts'],
+    transformIgnorePatterns: createIgnorePatterns([
+      ...ES_MODULE_PACKAGES,
+      ...REACT_NATIVE_PACKAGE_PREFIXES,
+    ]),
+  };
+}
+
+const NODE_PROJECT = {
+  testEnvironment: 'node',
+  transformIgnorePatterns: createIgnorePatterns(ES_MODULE_PACKAGES),
+};
 
 module.exports = {
+  // The first screen test of a file also compiles the parts of React Native that it renders.
+  testTimeout: 60_000,
   projects: [
+    { ...NODE_PROJECT, displayName: 'api', testMatch: ['<rootDir>/src/**/*.test.ts'] },
+    createScreenProject('ios', iosPreset),
+    createScreenProject('android', androidPreset),
     {
-      displayName: 'api',
-      testEnvironment: 'node',
-      testMatch: ['<rootDir>/src/api/**/*.test.ts'],
-      transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+      ...NODE_PROJECT,
+      displayName: 'browser',
+      testMatch: ['<rootDir>/test/browser/**/*.test.ts'],
+      globalSetup: '<rootDir>/test/support/exportPreview.js',
     },
   ],
 };

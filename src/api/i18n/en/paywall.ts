@@ -1,1 +1,47 @@
-export const paywall = {};
+export const paywall = {
+  title: 'Joistwright Premium',
+  headline: 'Take every job from sketch to quote',
+  features: {
+    exports: 'PDF plans and quotes, plus DXF, OBJ and DAE files',
+    projects: 'Unlimited projects to duplicate, rename and delete',
+    drawing: 'Freehand drawing and corner editing',
+    camera: '3D camera tools and screenshots',
+  },
+  loadingPlans: 'Getting prices…',
+  periods: {
+    monthly: 'Monthly',
+    annual: 'Annual',
+  },
+  prices: {
+    monthly: '{{priceText}} / month',
+    annual: '{{priceText}} / year',
+  },
+  trial: {
+    day_one: '{{count}} day free',
+    day_other: '{{count}} days free',
+    week_one: '{{count}} week free',
+    week_other: '{{count}} weeks free',
+    month_one: '{{count}} month free',
+    month_other: '{{count}} months free',
+    year_one: '{{count}} year free',
+    year_other: '{{count}} years free',
+  },
+  buy: 'Buy',
+  restore: 'Restore purchases',
+  renewalTerms:
+    'Both plans give the same access. Your store account is charged when you buy, or when a free trial ends. The plan renews at the price shown unless you cancel in your store account at least 24 hours before the period ends. If Premium ends, you keep every project.',
+  activeTitle: 'Premium is active',
+  activeMessage: 'Every tool is unlocked. Thank you.',
+  restored: 'Your subscription was restored.',
+  nothingToRestore: 'This store account has no active subscription.',
+  restoreOffline: 'Connect to the internet to restore purchases.',
+  restoreFailed: 'The store did not finish restoring. Try again.',
+  errors: {
+    offline: 'Connect to the internet to subscribe.',
+    unavailable: 'The store is not available right now. Check your connection and store account.',
+    timeout: 'The store is slow to answer. If a purchase goes through, Premium unlocks by itself.',
+    refused: 'The store declined the purchase.',
+    cancelled: 'Purchase canceled.',
+    pending: 'Your purchase is pending. Premium unlocks once the store confirms it.',
+  },
+};

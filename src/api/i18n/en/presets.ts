@@ -1,1 +1,16 @@
-export const presets = {};
+export const presets = {
+  backyard: 'Backyard classic',
+  platform: 'Low platform',
+  second_story: 'Second story',
+  dining_l: 'Dining L',
+  overlook_t: 'Overlook T',
+  courtyard_u: 'Courtyard U',
+  terraced: 'Two terraces',
+  garden_octagon: 'Garden octagon',
+  clipped_corners: 'Clipped corners',
+  corner_wrap: 'Corner wrap',
+  pool_surround: 'Pool surround',
+  patio_wrap: 'Patio wrap',
+  gazebo_floor: 'Gazebo floor',
+  angled_view: 'Angled view',
+};

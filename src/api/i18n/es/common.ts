@@ -1,3 +1,25 @@
 import type { common as english } from '../en/common';
 
-export const common: typeof english = {};
+export const common: typeof english = {
+  appName: 'Joistwright',
+  tagline: 'Diseño de terrazas y lista de cortes',
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  continue: 'Continuar',
+  done: 'Listo',
+  save: 'Guardar',
+  remove: 'Quitar',
+  replace: 'Reemplazar',
+  retry: 'Reintentar',
+  moreOptions: 'Más opciones',
+  loading: 'Cargando…',
+  calculating: 'Calculando…',
+  level: 'Nivel {{number}}',
+  premium: 'Premium',
+  lockedAction: '{{label}}, requiere Premium',
+  notSaved: 'Sin guardar. Libere espacio antes de cerrar la app.',
+  errorTitle: 'Algo salió mal',
+  errorMessage: 'No se pudo mostrar esta pantalla. Sus proyectos guardados no se ven afectados.',
+  startupFailed: 'No se pudieron cargar sus proyectos. No se cambió ni se eliminó nada.',
+};

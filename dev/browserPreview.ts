@@ -1,0 +1,55 @@
+import type { FilePicker, Services, ShareService } from '../src/api/services';
+import { createDevServices } from './devServices';
+import { createFakeFiles, type FakeFiles } from './fakes/fakeFiles';
+
+const filePicker: FilePicker = {
+  pickFile: () =>
+    new Promise((resolve) => {
+      const input = Object.assign(document.createElement('input'), { type: 'file' });
+      input.oncancel = () => resolve(null);
+      input.onchange = () => {
+        const file = input.files?.[0];
+        resolve(file ? { sizeBytes: file.size, readText: () => file.text() } : null);
+      };
+      input.click();
+    }),
+};
+
+/** A download stands in for the share sheet. */
+function createDownloadService(files: FakeFiles): ShareService {
+  return {
+    shareFile: async (uri, { mimeType }) => {
+      const { fileName, bytes } = files.getFile(uri);
+      const href = URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType }));
+      Object.assign(document.createElement('a'), { href, download: fileName }).click();
+    },
+  };
+}
+
+/** On a phone, tapping a control leaves the focus in a text field; a browser would move it. */
+function keepFieldFocusOnTap(): void {
+  document.addEventListener('mousedown', (event) => {
+    const isTyping = document.activeElement?.matches('input, textarea');
+    const isControl =
+      event.target instanceof Element &&
+      event.target.closest('button, [role=toolbar], [role=tab], [role=radio], [role=switch]');
+    if (isTyping && isControl) event.preventDefault();
+  });
+}
+
+/** `?store=<mode>`, `?premium=1` or `0`, and `?disk=full` control the stand-ins. */
+export function setUpBrowserPreview(): Services {
+  const parameters = Object.fromEntries(new URLSearchParams(window.location.search));
+  const files = createFakeFiles();
+  if (parameters.disk === 'full') files.setFreeBytes(0);
+  keepFieldFocusOnTap();
+
+  return {
+    ...createDevServices(parameters),
+    files,
+    filePicker,
+    share: createDownloadService(files),
+    // `crypto.randomUUID` is missing when the preview is opened over plain HTTP from another device.
+    ids: { createId: () => crypto.getRandomValues(new Uint32Array(4)).join('-') },
+  };
+}

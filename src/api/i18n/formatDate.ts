@@ -1,0 +1,13 @@
+import type { Language } from './catalog';
+
+const dateFormats: Partial<Record<Language, Intl.DateTimeFormat>> = {};
+
+/** `Jan 8, 2027` or `8 ene 2027`, in the device's time zone. */
+export function formatDate(isoTimestamp: string, language: Language): string {
+  dateFormats[language] ??= new Intl.DateTimeFormat(language, {
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+  });
+  return dateFormats[language].format(new Date(isoTimestamp));
+}

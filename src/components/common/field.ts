@@ -1,0 +1,15 @@
+/** What a field's handler returns: a translated refusal to show beside the field, or nothing. */
+export type Refusal = string | null | void;
+
+export interface FieldOption<T> {
+  value: T;
+  label: string;
+}
+
+export interface ChoiceFieldProps<T> {
+  label: string;
+  hint?: string;
+  value: T;
+  options: readonly FieldOption<T>[];
+  onChange: (value: T) => Refusal;
+}

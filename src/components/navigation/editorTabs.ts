@@ -1,0 +1,22 @@
+import type { ComponentType } from 'react';
+
+import type { IconName } from '../common/Icon';
+import { CostScreen } from '../cost/CostScreen';
+import { MaterialsScreen } from '../materials/MaterialsScreen';
+import { PlanScreen } from '../plan/PlanScreen';
+import type { EditorTabName } from './routes';
+
+export interface EditorTab {
+  /** Its label is `editor.tabs.<name>`. */
+  name: EditorTabName;
+  icon: IconName;
+  component: ComponentType;
+  /** Without Premium, the tab shows a lock and opens the paywall. */
+  isPremium?: boolean;
+}
+
+export const EDITOR_TABS: readonly EditorTab[] = [
+  { name: 'Plan', icon: 'floor-plan', component: PlanScreen },
+  { name: 'Materials', icon: 'saw-blade', component: MaterialsScreen },
+  { name: 'Cost', icon: 'calculator-variant-outline', component: CostScreen },
+];

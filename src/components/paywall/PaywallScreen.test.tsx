@@ -1,0 +1,54 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createTestProject } from '../../../test/support/createTestProject';
+import { getStoredProjects } from '../../../test/support/createTestServices';
+import { pressControl, renderApp } from '../../../test/support/renderApp';
+
+const PROJECT = createTestProject();
+
+async function buyPlan(storeMode) {
+  const services = await renderApp({ projects: [PROJECT] });
+  await pressControl('New project, needs Premium');
+  services.subscription.setMode(storeMode);
+  if (storeMode === 'slow') jest.useFakeTimers();
+  await pressControl('Buy');
+  return services;
+}
+
+afterEach(() => jest.useRealTimers());
+
+test.each([
+  ['normal', 'Premium is active'],
+  ['refused', 'The store declined the purchase.'],
+  ['cancelled', 'Purchase canceled.'],
+  ['pending', /^Your purchase is pending/],
+  ['offline', 'Connect to the internet to subscribe.'],
+  ['unavailable', /^The store is not available/],
+])(
+  'a purchase in store mode %s shows its outcome and changes no project',
+  async (mode, message) => {
+    const services = await buyPlan(mode);
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(JSON.stringify(getStoredProjects(services))).toBe(JSON.stringify([PROJECT]));
+  },
+);
+
+test('a pending purchase unlocks Premium when it completes', async () => {
+  const services = await buyPlan('pending');
+  await act(() => services.subscription.setPremium(true));
+  expect(screen.getByText('Premium is active')).toBeOnTheScreen();
+});
+
+test('Buy is disabled until a slow store times out at 15 s', async () => {
+  await buyPlan('slow');
+  await act(() => jest.advanceTimersByTimeAsync(14_900));
+  expect(screen.getByRole('button', { name: 'Buy' })).toBeDisabled();
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(screen.getByRole('button', { name: 'Buy' })).toBeEnabled();
+});
+
+test('a purchase that completes at 40 s still unlocks Premium', async () => {
+  await buyPlan('slow');
+  await act(() => jest.advanceTimersByTimeAsync(40_000));
+  expect(screen.getByText('Premium is active')).toBeOnTheScreen();
+});
