@@ -28,7 +28,9 @@ test.each(['en', 'es'])(
 
 test('a length typed with the symbol keys is still there after a reload', async () => {
   const page = await openEditor();
-  await page.getByLabel('Width', { exact: true }).fill('14');
+  await page.getByLabel('Width', { exact: true }).tap();
+  await page.waitForFunction(() => String(getSelection()) === `16'-0"`);
+  await page.keyboard.type('14');
   await page.getByRole('button', { name: 'feet' }).tap();
   await page.keyboard.type('6');
   await page.getByRole('button', { name: 'Done' }).tap();

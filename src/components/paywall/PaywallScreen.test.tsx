@@ -5,12 +5,14 @@ import { getStoredProjects } from '../../../test/support/createTestServices';
 import { pressControl, renderApp } from '../../../test/support/renderApp';
 
 const PROJECT = createTestProject();
+/** Rendering never settles when these are faked. */
+const SCHEDULER_FUNCTIONS = ['nextTick', 'queueMicrotask', 'setImmediate', 'requestAnimationFrame'];
 
 async function buyPlan(storeMode) {
   const services = await renderApp({ projects: [PROJECT] });
   await pressControl('New project, needs Premium');
   services.subscription.setMode(storeMode);
-  if (storeMode === 'slow') jest.useFakeTimers();
+  if (storeMode === 'slow') jest.useFakeTimers({ doNotFake: SCHEDULER_FUNCTIONS });
   await pressControl('Buy');
   return services;
 }

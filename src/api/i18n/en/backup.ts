@@ -34,7 +34,8 @@ export const backup = {
     share_failed: 'The file could not be shared. Try again.',
     read_failed: 'That file could not be opened. Nothing was changed.',
     not_backup: 'That file is not a Joistwright backup. Nothing was changed.',
-    truncated: 'That backup is incomplete. Copy or download it again. Nothing was changed.',
+    truncated:
+      'That backup is incomplete or was altered. Copy or download it again. Nothing was changed.',
     corrupt: 'That backup has damaged data. Nothing was changed.',
     newer_version: 'That backup is from a newer Joistwright. Update the app to restore it.',
     too_large: 'That file is over the {{maxMegabytes}} MB limit for a backup. Nothing was changed.',

@@ -35,7 +35,8 @@ export const backup: typeof english = {
     share_failed: 'No se pudo compartir el archivo. Vuelva a intentarlo.',
     read_failed: 'No se pudo abrir ese archivo. No se cambió nada.',
     not_backup: 'Ese archivo no es un respaldo de Joistwright. No se cambió nada.',
-    truncated: 'Ese respaldo está incompleto. Vuelva a copiarlo o descargarlo. No se cambió nada.',
+    truncated:
+      'Ese respaldo está incompleto o fue alterado. Vuelva a copiarlo o descargarlo. No se cambió nada.',
     corrupt: 'Ese respaldo tiene datos dañados. No se cambió nada.',
     newer_version:
       'Ese respaldo es de una versión más reciente de Joistwright. Actualice la app para restaurarlo.',
