@@ -31,6 +31,8 @@ import { MM_PER_INCH } from '../../src/api/units/conversion';
 const CLIPPER_SCALE = 100;
 /** Offcuts too small to fasten are left out, so a tip this size may stay bare. */
 const MAX_BARE_AREA_MM2 = 2 * MM_PER_INCH ** 2;
+/** Boards follow the frame, which runs straight past a vertex that is almost in line. */
+const MAX_OVERHANG_MM = MM_PER_INCH / 16;
 const FRAMING_TYPES: MemberType[] = ['joist', 'rim', 'ledger', 'beam', 'blocking'];
 
 function convertToPath(ring: readonly Point[]) {
@@ -67,7 +69,7 @@ export function findCoverageViolations(project: Project, model: DeckModel): stri
     // Boards that touch overlap by Clipper's rounding: at most one unit along each edge.
     if (overlapArea > sumBy(boards.flatMap(getRingSegments), getSegmentLength) / 4)
       violations.push(`${section.id} has overlapping boards`);
-    if (difference(boards, inflate(outline, 0.1), FillRule.NonZero).length > 0)
+    if (difference(boards, inflate(outline, MAX_OVERHANG_MM), FillRule.NonZero).length > 0)
       violations.push(`${section.id} has a board outside its outline`);
     return violations;
   });
