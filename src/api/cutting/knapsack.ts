@@ -3,7 +3,9 @@ import type { Column } from './simplex';
 import type { YieldIfDue } from './timeSlice';
 
 /** Holds 20 ft in sixteenths of an inch. Finer units are rounded, always toward a safe fit. */
-export const MAX_EXACT_CAPACITY = 4096;
+const MAX_EXACT_CAPACITY = 4096;
+/** Many short pieces reach nearly every length, so a longer frontier is thinned to about this. */
+const MAX_FRONTIER_LENGTH = 500;
 
 /** A set of pieces: one of `row`, added to the set `previous`. */
 interface Selection {
@@ -18,13 +20,14 @@ const EMPTY_SELECTION: Selection = { weight: 0, value: 0, row: -1, previous: nul
 interface KnapsackSolution {
   /** For each row, the best pattern that contains it, if worth `minProfit` more than its board. */
   patterns: Column[];
-  /** For each stock, the most that the pieces on one board can be worth. */
-  maxValues: number[];
+  /** For each stock, the most that the pieces on one board can be worth. Null when approximated. */
+  maxValues: number[] | null;
 }
 
 /**
  * A frontier lists the selections that no lighter one matches in value, lightest first. This merges
- * `frontier` with the result itself plus `piece`, which allows any number of that piece.
+ * `frontier` with the result itself plus `piece`, which allows any number of that piece. Each
+ * selection kept is worth over `minGain` more than the last; `minGain` must be below the piece's value.
  */
 function extendFrontier(
   frontier: readonly Selection[],
@@ -82,7 +85,8 @@ export async function solveKnapsack(
   minProfit: number,
   yieldIfDue: YieldIfDue,
 ): Promise<KnapsackSolution> {
-  const step = Math.ceil(stocks[stocks.length - 1].capacity / MAX_EXACT_CAPACITY);
+  const longestStock = stocks[stocks.length - 1];
+  const step = Math.ceil(longestStock.capacity / MAX_EXACT_CAPACITY);
   const pieces = sizes.map((size, row) => ({
     row,
     weight: Math.ceil(size / step),
@@ -91,10 +95,15 @@ export async function solveKnapsack(
   const capacities = stocks.map((stock) => Math.floor(stock.capacity / step));
 
   let frontier = [EMPTY_SELECTION];
+  let isThinned = false;
   // Smallest first, so that a piece worth no more than the smaller ones it displaces is skipped.
   for (const piece of [...pieces].reverse()) {
     if (piece.value <= findBestSelection(frontier, piece.weight).value + minProfit) continue;
-    frontier = extendFrontier(frontier, piece, capacities[capacities.length - 1], minProfit);
+    isThinned ||= frontier.length > MAX_FRONTIER_LENGTH;
+    const minGain = isThinned
+      ? Math.min(piece.value / 2, longestStock.cost / MAX_FRONTIER_LENGTH)
+      : minProfit;
+    frontier = extendFrontier(frontier, piece, capacities[capacities.length - 1], minGain);
     await yieldIfDue();
   }
 
@@ -109,6 +118,7 @@ export async function solveKnapsack(
     const otherRows = listRows(findBestSelection(frontier, capacities[stockIndex] - weight));
     return [{ cost: stocks[stockIndex].cost, suppliedRows: [row, ...otherRows] }];
   });
+  if (isThinned || step > 1) return { patterns, maxValues: null };
   const maxValues = capacities.map((capacity) => findBestSelection(frontier, capacity).value);
   return { patterns, maxValues };
 }

@@ -1,4 +1,5 @@
-import { getCostTolerance, type Stock } from './packing';
+import { sumBy } from '../collections';
+import { getCostTolerance, type Demand, type Stock } from './packing';
 
 function getGreatestCommonDivisor(first: number, second: number): number {
   return second === 0 ? first : getGreatestCommonDivisor(second, first % second);
@@ -29,4 +30,12 @@ export function getLowerBound(
     lowerBound = Math.max(lowerBound, Math.min(costWithTheseStocks, costWithOtherStocks));
   }
   return lowerBound;
+}
+
+/** A weaker bound that needs no linear program: no waste, at the lowest price per unit length. */
+export function getLengthLowerBound(stocks: readonly Stock[], demands: readonly Demand[]): number {
+  const unitCost = Math.min(...stocks.map(({ cost, capacity }) => cost / capacity));
+  const maxValues = stocks.map(({ capacity }) => capacity * unitCost);
+  const totalSize = sumBy(demands, ({ size, count }) => size * count);
+  return getLowerBound(stocks, maxValues, totalSize * unitCost);
 }

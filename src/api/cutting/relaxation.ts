@@ -1,6 +1,6 @@
 import { sumBy } from '../collections';
-import { MAX_EXACT_CAPACITY, solveKnapsack } from './knapsack';
-import { getLowerBound } from './lowerBound';
+import { solveKnapsack } from './knapsack';
+import { getLengthLowerBound, getLowerBound } from './lowerBound';
 import {
   compareDescending,
   findCheapestStock,
@@ -28,7 +28,7 @@ export interface Relaxation {
   /** Most used first. A slot holds any piece up to its size. */
   patterns: { slotSizes: number[]; boardCount: number }[];
   valueBySize: ValueBySize;
-  /** No plan costs less. Zero when the program was only approximated. */
+  /** No plan costs less. */
   lowerBound: number;
   /** Zero or less when the budget ran out before the optimum. */
   remainingPivotCount: number;
@@ -69,7 +69,7 @@ function createSubstitutionColumns(rowCount: number): Column[] {
   }));
 }
 
-/** Gilmore and Gomory's column generation. `maxValues` is null when it stops short of the optimum. */
+/** Gilmore and Gomory's column generation. `maxValues` is null unless the optimum is proven. */
 async function generateColumns(
   stocks: readonly Stock[],
   rows: readonly Demand[],
@@ -134,11 +134,10 @@ export async function solveRelaxation(
     valueBySize[size] = basis.duals[row];
   }
 
-  const isExact =
-    maxValues !== null &&
-    rows === demands &&
-    stocks[stocks.length - 1].capacity <= MAX_EXACT_CAPACITY;
   const fractionalCost = sumBy(demands, ({ size, count }) => valueBySize[size] * count);
-  const lowerBound = isExact ? getLowerBound(stocks, maxValues, fractionalCost) : 0;
+  const lowerBound =
+    maxValues && rows === demands
+      ? getLowerBound(stocks, maxValues, fractionalCost)
+      : getLengthLowerBound(stocks, demands);
   return { patterns, valueBySize, lowerBound, remainingPivotCount };
 }

@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { describeItem } from '../../api/estimate/labels';
 import { useEstimate } from '../../hooks/useEstimate';
 import { useProjectPrices } from '../../hooks/usePriceList';
-import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
 import { FormScreen } from '../common/FormScreen';
 import { LoadingState } from '../common/LoadingState';
-import { SPACING } from '../common/theme';
 import { CategoryCard } from './CategoryCard';
 import { DefaultPriceActions } from './DefaultPriceActions';
 import { ExtraLinesCard } from './ExtraLinesCard';
 import { RateFields } from './RateFields';
 import { TotalCard } from './TotalCard';
+import { UnitPricesSection } from './UnitPricesSection';
 import { YardCard } from './YardCard';
 
 export function CostScreen(): ReactElement {
@@ -43,22 +41,14 @@ export function CostScreen(): ReactElement {
       <Card>
         <RateFields editor={editor} />
       </Card>
-      <View style={styles.prices}>
-        <AppText variant="heading" role="heading">
-          {t('cost.unitPrices')}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {t('cost.unitPricesNote')}
-        </AppText>
+      <UnitPricesSection>
         {cost.categories.map((costCategory) => (
           <CategoryCard key={costCategory.category} editor={editor} costCategory={costCategory} />
         ))}
-      </View>
+      </UnitPricesSection>
       <ExtraLinesCard />
       <YardCard editor={editor} />
       <DefaultPriceActions />
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({ prices: { gap: SPACING.sm } });

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { groupBy } from '../../api/collections';
 import { describeItem, describeProduct } from '../../api/estimate/labels';
@@ -15,11 +14,11 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Collapsible } from '../common/Collapsible';
 import { FormScreen } from '../common/FormScreen';
-import { SPACING } from '../common/theme';
 import { ExpandableCard } from './ExpandableCard';
 import { ItemPriceField } from './ItemPriceField';
 import { ProductPriceFields } from './ProductPriceFields';
 import { RateFields } from './RateFields';
+import { UnitPricesSection } from './UnitPricesSection';
 import { YardCard } from './YardCard';
 
 const PRODUCT_GROUPS = [...groupBy(PRICED_PRODUCTS, ({ material }) => material)];
@@ -36,10 +35,7 @@ export function DefaultPricesScreen(): ReactElement {
       <Card title={t('cost.defaults.rates')}>
         <RateFields editor={editor} />
       </Card>
-      <View style={styles.prices}>
-        <AppText variant="heading" role="heading">
-          {t('cost.unitPrices')}
-        </AppText>
+      <UnitPricesSection>
         {PRODUCT_GROUPS.map(([material, products]) => (
           <ExpandableCard
             key={material}
@@ -66,10 +62,8 @@ export function DefaultPricesScreen(): ReactElement {
             ))}
           </ExpandableCard>
         ))}
-      </View>
+      </UnitPricesSection>
       <YardCard editor={editor} />
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({ prices: { gap: SPACING.sm } });

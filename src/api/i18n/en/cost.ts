@@ -16,7 +16,7 @@ export const cost = {
   zeroLabor: 'Labor is not in the total',
   unitPrices: 'Unit prices',
   unitPricesNote:
-    'The starting prices are estimates, so enter your yard’s. The order uses the board lengths that cost least at your prices.',
+    'The starting prices are US estimates, so enter your yard’s. The order uses the board lengths that cost least at your prices.',
   otherLengths: 'Prices of other lengths',
   ratePerFoot: 'Price per foot',
   rateHint: 'Sets every length, with {{surcharge}} more for 18 and 20 ft.',
@@ -51,7 +51,7 @@ export const cost = {
     NZD: 'New Zealand dollar',
   },
   defaults: {
-    note: 'New projects start with these prices. Existing projects keep their own. The starting figures are US estimates, so enter your yard’s.',
+    note: 'New projects start with these prices. Existing projects keep their own.',
     rates: 'Labor, tax and margin',
     treated: 'Treated lumber and decking',
     apply: 'Use my default prices',

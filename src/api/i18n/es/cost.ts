@@ -19,7 +19,7 @@ export const cost: typeof english = {
   zeroLabor: 'El total no incluye mano de obra',
   unitPrices: 'Precios unitarios',
   unitPricesNote:
-    'Los precios iniciales son estimados; ingrese los de su maderería. El pedido usa los largos que cuestan menos con sus precios.',
+    'Los precios iniciales son estimados de EE. UU.; escriba los de su maderería. El pedido usa los largos que cuestan menos con sus precios.',
   otherLengths: 'Precios de otros largos',
   ratePerFoot: 'Precio por pie',
   rateHint: 'Fija todos los largos, con {{surcharge}} más para 18 y 20 pies.',
@@ -55,7 +55,7 @@ export const cost: typeof english = {
     NZD: 'Dólar neozelandés',
   },
   defaults: {
-    note: 'Los proyectos nuevos empiezan con estos precios. Los existentes conservan los suyos. Las cifras iniciales son estimados de EE. UU.; ingrese las de su maderería.',
+    note: 'Los proyectos nuevos empiezan con estos precios. Los existentes conservan los suyos.',
     rates: 'Mano de obra, impuesto y margen',
     treated: 'Madera y entablado tratados',
     apply: 'Usar mis precios predeterminados',
