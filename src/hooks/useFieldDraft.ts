@@ -51,6 +51,7 @@ export function useFieldDraft(
       const message = text === storedText ? null : commitText(text);
       if (message) setError('draft', { message });
       else reset();
+      return !message;
     });
   }
 

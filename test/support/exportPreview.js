@@ -5,8 +5,8 @@ const { join } = require('node:path');
 module.exports = function exportPreview({ rootDir }) {
   if (process.env.PREVIEW_URL) return;
   const expoCli = require.resolve('expo/bin/cli');
-  execFileSync(process.execPath, [expoCli, 'export', 'dev', '--platform', 'web', '--no-minify'], {
-    cwd: rootDir,
+  execFileSync(process.execPath, [expoCli, 'export', '--platform', 'web', '--no-minify'], {
+    cwd: join(rootDir, 'dev'),
     env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: 'pipe',
   });

@@ -7,6 +7,8 @@ import type { AppSeed } from './appSeed';
 import { createTestProject } from './createTestProject';
 import { createTestServices, type TestServices } from './createTestServices';
 
+/** The tab navigator updates its state from a timer after each switch. */
+const TAB_TRANSITION_MS = 100;
 const WAIT_OPTIONS = { timeout: 30_000 };
 
 /** Mounts the real `App`. Call it again with the same services, after unmounting, to restart. */
@@ -52,6 +54,8 @@ async function performAction(action: () => void): Promise<void> {
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   const control = await screen.findByRole(role, { name });
   await performAction(() => fireEvent.press(control));
+  if (role === 'tab')
+    await act(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
 }
 
 /** Replaces a field's text without leaving the field. */

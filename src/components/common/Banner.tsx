@@ -55,7 +55,13 @@ export function Banner({
       )}
     </View>
   );
-  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+  return onPress ? (
+    <Touchable aria-label={message} accessibilityHint={actionLabel} onPress={onPress}>
+      {content}
+    </Touchable>
+  ) : (
+    content
+  );
 }
 
 const styles = StyleSheet.create({

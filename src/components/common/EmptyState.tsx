@@ -1,9 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { SPACING } from './theme';
+
+export const CENTERED_CONTENT_STYLE: ViewStyle = {
+  flexGrow: 1,
+  alignItems: 'center',
+  justifyContent: 'center',
+  padding: SPACING.xl,
+  gap: SPACING.md,
+};
 
 interface EmptyStateProps {
   icon?: IconName;
@@ -23,7 +31,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   return (
-    <ScrollView contentContainerStyle={styles.container}>
+    <ScrollView contentContainerStyle={CENTERED_CONTENT_STYLE}>
       {icon && <Icon name={icon} color="textSecondary" size={48} />}
       {illustration}
       <AppText variant="title" role="heading" style={styles.text}>
@@ -38,13 +46,6 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: SPACING.xl,
-    gap: SPACING.md,
-  },
   text: { textAlign: 'center', maxWidth: 320 },
   actions: { width: '100%', maxWidth: 320, gap: SPACING.sm, marginTop: SPACING.sm },
 });

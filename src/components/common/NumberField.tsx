@@ -30,6 +30,10 @@ export interface NumberFieldProps {
   onAutomatic?: () => Refusal;
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 export function NumberField({
   value,
   format,
@@ -50,10 +54,10 @@ export function NumberField({
     if (result.ok) return onCommit(result.value);
     if (result.error === 'empty' && onAutomatic) return onAutomatic();
     return t('fields.invalidNumber', {
-      cause: t(`fields.errors.${result.error}`, { example }),
-      min: format(range.min),
-      max: format(range.max),
-      current: value === null ? t('fields.automatic') : format(value),
+      cause: t(`fields.errors.${result.error}`, { example: preventLineBreaks(example) }),
+      min: preventLineBreaks(format(range.min)),
+      max: preventLineBreaks(format(range.max)),
+      current: value === null ? t('fields.automatic') : preventLineBreaks(format(value)),
     });
   }
 

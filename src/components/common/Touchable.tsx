@@ -20,9 +20,10 @@ export function Touchable({ style, onPress, ...pressableProps }: TouchableProps)
   const pendingEntry = usePendingEntry();
 
   function handlePress(): void {
-    pendingEntry.commit();
+    const isAccepted = pendingEntry.commit();
     Keyboard.dismiss();
-    onPress();
+    // Refused text stops one press, so that its error is seen before the user moves on.
+    if (isAccepted) onPress();
   }
 
   return (

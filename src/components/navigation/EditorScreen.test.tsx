@@ -9,6 +9,11 @@ import {
   setAppState,
   typeText,
 } from '../../../test/support/renderApp';
+import { buildEstimate } from '../../api/estimate/buildEstimate';
+
+jest.mock('../../api/estimate/buildEstimate', () => ({
+  buildEstimate: jest.fn(jest.requireActual('../../api/estimate/buildEstimate').buildEstimate),
+}));
 
 function getStoredShape(services) {
   return getStoredProjects(services)[0].shape;
@@ -41,6 +46,15 @@ describe('a length field', () => {
       `${cause} Enter 0'-11 13/16" to 196'-10 3/16". Still using 16'-0".`,
     );
     expect(getStoredShape(services).widthMm).toBe(4876.8);
+  });
+
+  test('shows a refusal before the user can leave the tab', async () => {
+    await renderEditor();
+    await typeText('Width', '300');
+    await pressControl('Cost', 'tab');
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Out of range/);
+    await pressControl('Cost', 'tab');
+    expect(screen.getByRole('tab', { name: 'Cost' })).toBeSelected();
   });
 
   test('shows why the project refused an edit', async () => {
@@ -99,6 +113,14 @@ test('a failed save shows a banner until a retry stores the edit', async () => {
   await pressControl(/^Not saved/);
   expect(screen.queryByText(/^Not saved/)).toBeNull();
   expect(getStoredShape(services).widthMm).toBe(6096);
+});
+
+test('an edit whose estimate fails shows no outdated total and leaves the plan editable', async () => {
+  await renderEditor();
+  jest.mocked(buildEstimate).mockRejectedValueOnce(new Error('Estimate failed'));
+  await enterText('Width', '20');
+  expect(screen.getByText('No total')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Width')).toBeOnTheScreen();
 });
 
 test('a free user can change the shape, after confirming', async () => {

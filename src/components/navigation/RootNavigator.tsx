@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 
+import { usePendingEntry } from '../../hooks/usePendingEntry';
 import { useSettings } from '../../hooks/useSettings';
 import { ErrorBoundary } from '../common/ErrorBoundary';
 import { OverlayHost } from '../common/Overlay';
@@ -39,6 +40,7 @@ function useNavigationTheme(): Theme {
 export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
   const { settings } = useSettings();
+  const pendingEntry = usePendingEntry();
   return (
     <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
       <Stack.Navigator
@@ -58,6 +60,11 @@ export function RootNavigator(): ReactElement {
               component={EditorScreen}
               // Swiping back would compete with dragging on the plan and the 3D view.
               options={{ gestureEnabled: false }}
+              listeners={{
+                beforeRemove: (event) => {
+                  if (!pendingEntry.commit()) event.preventDefault();
+                },
+              }}
             />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="DefaultPrices">

@@ -17,6 +17,6 @@ export interface EditorTab {
 
 export const EDITOR_TABS: readonly EditorTab[] = [
   { name: 'Plan', icon: 'floor-plan', component: PlanScreen },
-  { name: 'Materials', icon: 'saw-blade', component: MaterialsScreen },
+  { name: 'Materials', icon: 'clipboard-list-outline', component: MaterialsScreen },
   { name: 'Cost', icon: 'calculator-variant-outline', component: CostScreen },
 ];
