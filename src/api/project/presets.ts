@@ -22,7 +22,7 @@ const PRESET_TEMPLATES = {
     sections: [
       {
         elevationMm: 14 * INCH,
-        structure: { attachment: 'freestanding', beamSize: '2x8', beamStyle: 'flush' },
+        structure: { beamSize: '2x8', beamStyle: 'flush' },
         decking: { boardMaterial: 'cedar', hasBorder: true },
         stairs: [{ edgeId: 'front', widthMm: 72 * INCH }],
       },

@@ -4,7 +4,7 @@ import type { BuiltBeam } from '../framing/details/frameMembers';
 import type { FrameSettings } from '../framing/frameSettings';
 import { getBeamCantileverMm } from '../framing/posts/postSpacing';
 import { checkSpans, listMemberIds, type SpanMeasurement } from './checkSpans';
-import { checkLimit, createFinding, type Finding } from './surfaceCheck';
+import { checkLimit, createFinding, type Finding } from './finding';
 
 const CODE_SECTION = 'R507.5';
 

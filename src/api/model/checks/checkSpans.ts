@@ -3,7 +3,7 @@ import { WARNING_UTILIZATION } from '../../project/joistBay';
 import { isAtMost, isSameLength } from '../../units/tolerance';
 import type { UnmarkedMember } from '../member';
 import type { CheckStatus } from './check';
-import { createFinding, type Finding } from './surfaceCheck';
+import { createFinding, type Finding } from './finding';
 
 /** One span or cantilever, with the members that it belongs to. */
 export interface SpanMeasurement {

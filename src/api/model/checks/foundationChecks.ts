@@ -7,7 +7,7 @@ import { findRequiredFootingSize } from '../framing/details/footings';
 import type { FrameSettings } from '../framing/frameSettings';
 import type { LoadedPost } from '../framing/loads/distributeLoad';
 import type { UnmarkedMember } from '../member';
-import { checkLimit, createFinding, type Finding } from './surfaceCheck';
+import { checkLimit, createFinding, type Finding } from './finding';
 
 /** The three lists are in the same order; `postMembers` is empty on a deck too low for posts. */
 export interface Foundation {

@@ -3,7 +3,7 @@ import type { BuiltJoist } from '../framing/details/frameMembers';
 import type { FrameSettings } from '../framing/frameSettings';
 import { getCantilevers, getLongestSpanMm } from '../framing/joists/bearings';
 import { checkSpans, listMemberIds } from './checkSpans';
-import { createFinding, type Finding } from './surfaceCheck';
+import { createFinding, type Finding } from './finding';
 
 export function checkJoists(
   joists: readonly BuiltJoist[],

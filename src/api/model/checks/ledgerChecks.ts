@@ -3,7 +3,7 @@ import { MIN_LEDGER_SIZE } from '../framing/details/ledger';
 import type { LedgerLayout } from '../framing/frame';
 import type { FrameSettings } from '../framing/frameSettings';
 import type { UnmarkedMember } from '../member';
-import { checkLimit, createFinding, type Finding } from './surfaceCheck';
+import { checkLimit, createFinding, type Finding } from './finding';
 
 function checkFasteners(
   { fastenerSpacingMm, allowableSpacingMm }: LedgerLayout,

@@ -7,7 +7,7 @@ import type { FrameMembers } from '../framing/details/frameMembers';
 import type { FrameSettings } from '../framing/frameSettings';
 import { getDistanceToHouseMm, MIN_POST_TO_HOUSE_MM, type Post } from '../framing/posts/placePosts';
 import { listMemberIds } from './checkSpans';
-import { checkLimit, createFinding, type Finding } from './surfaceCheck';
+import { checkLimit, createFinding, type Finding } from './finding';
 
 /** Closer than this, two footing holes run together. */
 const MIN_POST_SPACING_MM = 24 * MM_PER_INCH;

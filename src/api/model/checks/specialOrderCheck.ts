@@ -3,7 +3,7 @@ import { getLongestStockMm, type StockLengthsFt } from '../../lumber/stockLength
 import { isGreaterThan } from '../../units/tolerance';
 import type { UnmarkedMember } from '../member';
 import type { Check } from './check';
-import { createFinding } from './surfaceCheck';
+import { createFinding } from './finding';
 
 /** One warning for each section with pieces that cannot be jointed and exceed the longest stock. */
 export function checkSpecialOrders(

@@ -5,7 +5,7 @@ import type { Decking } from '../../project/sectionSchema';
 import { isLessThan } from '../../units/tolerance';
 import type { Assembly } from '../assembly';
 import type { JoistLayer } from '../blocking/fitBlock';
-import { assignFindings, checkLimit, type Finding } from '../checks/surfaceCheck';
+import { assignFindings, checkLimit, type Finding } from '../checks/finding';
 import type { Connection } from '../connection';
 import type { UnmarkedMember } from '../member';
 import { createMemberList } from '../memberList';

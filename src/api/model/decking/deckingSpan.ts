@@ -2,7 +2,7 @@ import { getAllowableDeckingSpanMm, type DeckingSpanQuery } from '../../irc/deck
 import { getSignedDistance } from '../../geometry/segment';
 import type { Decking } from '../../project/sectionSchema';
 import { getJoistSpacingMm, type JoistLayer } from '../blocking/fitBlock';
-import { checkLimit, type Finding } from '../checks/surfaceCheck';
+import { checkLimit, type Finding } from '../checks/finding';
 import type { UnmarkedMember } from '../member';
 import { getMemberIds } from '../memberList';
 

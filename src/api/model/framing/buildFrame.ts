@@ -5,7 +5,7 @@ import { checkFoundation } from '../checks/foundationChecks';
 import { checkJoists } from '../checks/joistChecks';
 import { checkLedger } from '../checks/ledgerChecks';
 import { checkSiting } from '../checks/sitingChecks';
-import { assignFindings } from '../checks/surfaceCheck';
+import { assignFindings } from '../checks/finding';
 import { chooseLayout } from './chooseLayout';
 import { describeZone } from './describeZone';
 import { createFootings } from './details/footings';

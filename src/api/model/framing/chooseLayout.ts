@@ -118,7 +118,7 @@ export function chooseLayout(section: Section, settings: FrameSettings): Section
     const framing = chooseZoneFraming(region, houseEdges, settings);
     // Boards must cross the joists, so boards at 90° turn them.
     return section.decking.boardAngleDeg === 90
-      ? createZoneFraming(region, getNormal(framing.zone.joistDirection), settings)
+      ? createZoneFraming(region, getNormal(framing.zone.axes.yAxis), settings)
       : framing;
   });
   const layout = chooseSetback(framings, houseEdges, settings);

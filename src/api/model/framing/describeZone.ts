@@ -51,7 +51,7 @@ export function describeZone(zone: Zone, joists: readonly CutJoist[]): FrameZone
   const governingJoist = findMaxBy(joists, getLongestSpanMm);
   return {
     ...zone.planRegion,
-    joistDirection: zone.joistDirection,
+    joistDirection: zone.axes.yAxis,
     joistLines: joists.flatMap((joist) => listJoistLines(joist, zone)),
     governingJoistBays: governingJoist ? listBays(governingJoist, zone) : [],
   };

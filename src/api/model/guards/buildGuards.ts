@@ -8,7 +8,7 @@ import type { Project } from '../../project/projectSchema';
 import type { Assembly } from '../assembly';
 import { fitBlock, type JoistLayer } from '../blocking/fitBlock';
 import { addToIndex } from '../blocking/framingIndex';
-import { assignFindings } from '../checks/surfaceCheck';
+import { assignFindings } from '../checks/finding';
 import type { UnmarkedMember } from '../member';
 import { createMemberList, type MemberList } from '../memberList';
 import { createPlumbSolid } from '../solids';

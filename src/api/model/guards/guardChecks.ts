@@ -8,7 +8,7 @@ import {
   MIN_GUARD_RIM_DEPTH_MM,
 } from '../../irc/guardLimits';
 import { isLessThan } from '../../units/tolerance';
-import { checkLimit, createFinding, type Finding } from '../checks/surfaceCheck';
+import { checkLimit, createFinding, type Finding } from '../checks/finding';
 import type { UnmarkedMember } from '../member';
 import { getMemberIds } from '../memberList';
 import type { GuardedEdge } from './guardedEdges';

@@ -6,7 +6,7 @@ import type { Project } from '../../project/projectSchema';
 import { MM_PER_INCH } from '../../units/conversion';
 import type { Assembly } from '../assembly';
 import type { JoistLayer } from '../blocking/fitBlock';
-import { assignFindings } from '../checks/surfaceCheck';
+import { assignFindings } from '../checks/finding';
 import type { Connection } from '../connection';
 import { SCREWS_PER_BEARING } from '../decking/boardStock';
 import { checkBalusterGap } from '../guards/guardChecks';

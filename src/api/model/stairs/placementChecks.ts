@@ -9,7 +9,7 @@ import { MIN_LANDING_DEPTH_MM } from '../../irc/stairLimits';
 import { LUMBER_THICKNESS_MM } from '../../lumber/sizes';
 import type { Section } from '../../project/sectionSchema';
 import { isGreaterThan, isSameLength } from '../../units/tolerance';
-import { createFinding, type Finding } from '../checks/surfaceCheck';
+import { createFinding, type Finding } from '../checks/finding';
 import type { StairOpening } from '../guards/buildGuards';
 import { CAP_WIDTH_MM, POST_WIDTH_MM } from '../guards/guardDimensions';
 import { planGuardedEdge } from '../guards/guardedEdges';

@@ -3,7 +3,7 @@ import { isGuardRequired } from '../../irc/guardLimits';
 import * as limits from '../../irc/stairLimits';
 import { MM_PER_INCH } from '../../units/conversion';
 import { isAtMost, isSameLength } from '../../units/tolerance';
-import { checkLimit, createFinding, type Finding } from '../checks/surfaceCheck';
+import { checkLimit, createFinding, type Finding } from '../checks/finding';
 import type { UnmarkedMember } from '../member';
 import { getMemberIds } from '../memberList';
 import type { Flight } from './flight';

@@ -190,3 +190,13 @@ describe('checks', () => {
     expect(listSurfaceProblems(buildStairModel(height, changes))).toEqual(expectedProblems);
   });
 });
+
+test('a header post moves along the header to clear a pier of the deck', () => {
+  const { stairs } = buildEditedModel(
+    { stairEdgeIndex: 2, heightIn: 48, cantileverIn: 12 },
+    updateStair('stair-1', { offsetMm: parseMm('94"') }),
+  );
+  expect(stairs[0].footings.map(({ centerMm }) => convertToInches(centerMm.x))).toEqual([
+    88.25, 63.75,
+  ]);
+});

@@ -41,6 +41,8 @@ const POST_WIDTH_MM = ACTUAL_SIZES[POST_SIZE].thicknessMm;
 /** The span of the single-ply header or cross beam under a wide stair. */
 const MAX_POST_SPACING_MM = 60 * MM_PER_INCH;
 const MIN_HEADER_POST_RISER_COUNT = 4;
+/** A header post moves along the header by the first of these that clears the deck's own frame. */
+const POST_SHIFTS_MM = [0, 2, -2, 4, -4, 6, -6, 8, -8].map((shiftIn) => shiftIn * MM_PER_INCH);
 
 function getStringerSpanCount({ runMm }: Flight): number {
   return divideRoundingUp(runMm, MAX_STRINGER_SPAN_MM);
@@ -118,15 +120,19 @@ function addDropHeader(list: MemberList, flight: Flight, layer: JoistLayer): Sup
 
   const obstacles = layer.frame.members.map(getPlanObstacle);
   const postRoom = findRoomUnderEdge(flight, obstacles, POST_WIDTH_MM, { min: 0, max: topMm });
-  return getPostRow(flight, -POST_WIDTH_MM, bottomMm, 0.5).filter(({ bounds }) => {
-    const center = getCenter(flight, bounds);
-    return (
-      postRoom.some(({ min, max }) => isAtLeast(bounds.minY, min) && isAtLeast(max, bounds.maxY)) &&
-      layer.frame.footings.every(
-        ({ centerMm }) => getDistance(centerMm, center) >= PIER_DIAMETER_MM,
-      )
+  const hasRoom = ({ bounds }: SupportPost): boolean =>
+    postRoom.some(({ min, max }) => isAtLeast(bounds.minY, min) && isAtLeast(max, bounds.maxY)) &&
+    layer.frame.footings.every(
+      ({ centerMm }) => getDistance(centerMm, getCenter(flight, bounds)) >= PIER_DIAMETER_MM,
     );
-  });
+  return getPostRow(flight, -POST_WIDTH_MM, bottomMm, 0.5).flatMap(
+    (post) => POST_SHIFTS_MM.map((shiftMm) => shiftPost(post, shiftMm)).find(hasRoom) ?? [],
+  );
+}
+
+function shiftPost(post: SupportPost, shiftMm: number): SupportPost {
+  const { minY, maxY } = post.bounds;
+  return { ...post, bounds: { ...post.bounds, minY: minY + shiftMm, maxY: maxY + shiftMm } };
 }
 
 function getCenter({ axes }: Flight, { minX, minY, maxX, maxY }: Bounds): Point {

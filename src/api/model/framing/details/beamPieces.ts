@@ -49,7 +49,7 @@ function listJunctionCuts(
 
 /** The outline, or the face of a ledger, where the beam ends on it. */
 function listEdgeCuts(end: Point, { zone }: SupportedBeam): Line[] {
-  const zonePoint = convertToZone(end, zone.joistDirection);
+  const zonePoint = convertToZone(end, zone);
   return zone.edges.flatMap((edge) => {
     const offsetMm = edge.role === 'ledger' ? LUMBER_THICKNESS_MM : 0;
     const isBesideEdge = getDistanceToSegment(zonePoint, edge) <= offsetMm + POSITION_TOLERANCE_MM;

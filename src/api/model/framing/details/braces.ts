@@ -53,14 +53,14 @@ function createBraceAlongJoists(
   { zone }: SupportedBeam,
   settings: FrameSettings,
 ): Brace {
-  const origin = convertToZone(post.center, zone.joistDirection);
+  const origin = convertToZone(post.center, zone);
   const [forwardMm, backwardMm] = [1, -1].map(
     (y) => castRay(origin, { x: 0, y }, zone.edges)?.distanceMm ?? 0,
   );
   const sign = forwardMm >= backwardMm ? 1 : -1;
   return {
     post,
-    direction: { x: sign * zone.joistDirection.x, y: sign * zone.joistDirection.y },
+    direction: { x: sign * zone.axes.yAxis.x, y: sign * zone.axes.yAxis.y },
     reachMm: Math.min(BRACE_REACH_MM, Math.max(forwardMm, backwardMm) / 3),
     topMm: settings.joistBottomMm,
     blockedZone: zone,

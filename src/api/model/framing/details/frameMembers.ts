@@ -99,7 +99,7 @@ export function createFrameMembers(
   const blocking = zoneLayouts.flatMap(({ zone }) => {
     const bracePoints = braces
       .filter((brace) => brace.blockedZone === zone)
-      .map((brace) => convertToZone(getBraceTop(brace, settings), zone.joistDirection));
+      .map((brace) => convertToZone(getBraceTop(brace, settings), zone));
     return createMembers(
       'blocking',
       cutBlocking(

@@ -40,7 +40,7 @@ function extendAcrossBoundary(
 ): PlanBeam {
   const boundaries = beam.zone.edges.filter((edge) => edge.kind === 'zone_boundary');
   const extendEnd = (end: Point, oppositeEnd: Point): Point => {
-    const zonePoint = convertToZone(end, beam.zone.joistDirection);
+    const zonePoint = convertToZone(end, beam.zone);
     const isOnBoundary = boundaries.some(
       (edge) =>
         getDistanceToSegment(zonePoint, edge) <= POSITION_TOLERANCE_MM &&

@@ -1,3 +1,4 @@
+import { createLocalAxes, getLocalRing, type LocalAxes } from '../../../geometry/localAxes';
 import { getDirection, getDistance, type Point } from '../../../geometry/point';
 import { getRings } from '../../../geometry/polygon';
 import { getDistanceToSegment } from '../../../geometry/segment';
@@ -7,7 +8,6 @@ import { isAtMost } from '../../../units/tolerance';
 import type { FrameSettings } from '../frameSettings';
 import type { ZoneRegion } from './splitIntoZones';
 import {
-  convertToZone,
   getFacing,
   getSkewCosine,
   isConvexCorner,
@@ -35,15 +35,11 @@ function getBasicRole(edge: Omit<ZoneEdge, 'role'>, settings: FrameSettings): Ed
   return isLedger ? 'ledger' : 'beam';
 }
 
-function createEdges(
-  region: ZoneRegion,
-  joistDirection: Point,
-  settings: FrameSettings,
-): ZoneEdge[] {
+function createEdges(region: ZoneRegion, axes: LocalAxes, settings: FrameSettings): ZoneEdge[] {
   const edges: ZoneEdge[] = [];
   for (const ring of getRings(region)) {
     const firstIndex = edges.length;
-    const points = ring.map((vertex) => convertToZone(vertex, joistDirection));
+    const points = getLocalRing(axes, ring);
     for (const [index, start] of points.entries()) {
       const end = points[(index + 1) % ring.length];
       const edge = {
@@ -104,7 +100,8 @@ export function createZone(
   joistDirection: Point,
   settings: FrameSettings,
 ): Zone {
-  const basicEdges = createEdges(region, joistDirection, settings);
+  const axes = createLocalAxes({ x: 0, y: 0 }, { x: joistDirection.y, y: -joistDirection.x });
+  const basicEdges = createEdges(region, axes, settings);
   const edges = basicEdges.map((edge): ZoneEdge =>
     isTaperedSide(edge, basicEdges, settings) ? { ...edge, role: 'side' } : edge,
   );
@@ -113,5 +110,5 @@ export function createZone(
     getPreferredBeamInsetMm(settings),
     narrowestWidthMm * MAX_INSET_SHARE_OF_WIDTH,
   );
-  return { planRegion: region, joistDirection, edges, narrowestWidthMm, beamInsetMm };
+  return { planRegion: region, axes, edges, narrowestWidthMm, beamInsetMm };
 }

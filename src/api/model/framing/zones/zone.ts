@@ -1,4 +1,5 @@
 import { ANGLE_TOLERANCE_RAD } from '../../../geometry/angle';
+import { getLocalPoint, getPlanPoint, type LocalAxes } from '../../../geometry/localAxes';
 import { getCrossProduct, getDotProduct, type Point } from '../../../geometry/point';
 import type { Region } from '../../../geometry/polygon';
 import type { Segment } from '../../../geometry/segment';
@@ -21,8 +22,8 @@ export interface ZoneEdge extends Segment {
 /** A part of a section with parallel joists. Zone coordinates are the plan's, rotated so that the joists run along +y. */
 export interface Zone {
   planRegion: Region;
-  /** In plan coordinates. */
-  joistDirection: Point;
+  /** Their y axis runs along the joists. */
+  axes: LocalAxes;
   edges: ZoneEdge[];
   /** The least distance from a corner to an edge that does not end at it. */
   narrowestWidthMm: number;
@@ -33,18 +34,12 @@ export interface Zone {
 /** Just under cos 60°, so that an edge at exactly 60° is not steep. */
 const STEEP_EDGE_COSINE = 0.499;
 
-export function convertToZone(planPoint: Point, joistDirection: Point): Point {
-  return {
-    x: getCrossProduct(planPoint, joistDirection),
-    y: getDotProduct(planPoint, joistDirection),
-  };
+export function convertToZone(planPoint: Point, { axes }: Zone): Point {
+  return getLocalPoint(axes, planPoint);
 }
 
-export function convertToPlan({ x, y }: Point, { joistDirection }: Zone): Point {
-  return {
-    x: x * joistDirection.y + y * joistDirection.x,
-    y: y * joistDirection.y - x * joistDirection.x,
-  };
+export function convertToPlan({ x, y }: Point, { axes }: Zone): Point {
+  return getPlanPoint(axes, x, y);
 }
 
 export function convertSegmentToPlan({ start, end }: Segment, zone: Zone): Segment {
