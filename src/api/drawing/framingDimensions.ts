@@ -1,0 +1,75 @@
+import { findMinBy, groupBy } from '../collections';
+import { getDirection, getDotProduct, getNormal, movePoint, type Point } from '../geometry/point';
+import type { Segment } from '../geometry/segment';
+import type { BeamLine, FrameLayout, FrameZone } from '../model/framing/frame';
+import type { UnitSystem } from '../units/conversion';
+import { createDimensionChain } from './dimensions';
+import type { Dimension } from './drawing';
+
+/** A beam at most this far inside the deck is dimensioned outside it. */
+const MAX_EDGE_BEAM_SETBACK_MM = 1000;
+
+interface Side {
+  normal: Point;
+  /** From the line to the farthest corner on this side. */
+  depthMm: number;
+}
+
+/** The side of `line` on which the outline ends sooner. */
+function findNearerSide({ start, end }: Segment, outline: readonly Point[]): Side {
+  const [first, second] = [getDirection(start, end), getDirection(end, start)]
+    .map(getNormal)
+    .map((normal) => ({
+      normal,
+      depthMm:
+        Math.max(...outline.map((corner) => getDotProduct(corner, normal))) -
+        getDotProduct(start, normal),
+    }));
+  return first.depthMm < second.depthMm ? first : second;
+}
+
+/** The spans and cantilevers of the zone's governing joist, drawn beside the zone. */
+function createJoistDimensions(
+  { governingJoistBays: bays, outline }: FrameZone,
+  units: UnitSystem,
+): Dimension[] {
+  if (bays.length === 0) return [];
+  const { normal, depthMm } = findNearerSide(bays[0], outline);
+  const points = [bays[0].start, ...bays.map(({ end }) => end)];
+  return createDimensionChain(
+    points.map((point) => movePoint(point, normal, depthMm)),
+    normal,
+    units,
+  );
+}
+
+function listBeamPoints({ start, postCenters, end }: BeamLine): Point[] {
+  return [start, ...postCenters, end];
+}
+
+/** Equal for parallel beams whose ends and posts line up. */
+function getPostLayoutKey(beam: BeamLine): string {
+  const direction = getDirection(beam.start, beam.end);
+  const positionsMm = listBeamPoints(beam).map((point) => getDotProduct(point, direction));
+  return [beam.end.x - beam.start.x, beam.end.y - beam.start.y, ...positionsMm]
+    .map(Math.round)
+    .join();
+}
+
+/** The post spacing and overhangs, once for each set of beams that share them. */
+function createBeamDimensions({ beamLines, zones }: FrameLayout, units: UnitSystem): Dimension[] {
+  const corners = zones.flatMap(({ outline }) => outline);
+  return [...groupBy(beamLines, getPostLayoutKey).values()].flatMap((beams) => {
+    const beam = findMinBy(beams, (line) => findNearerSide(line, corners).depthMm) ?? beams[0];
+    const { normal, depthMm } = findNearerSide(beam, corners);
+    const clearanceMm = depthMm <= MAX_EDGE_BEAM_SETBACK_MM ? depthMm : 0;
+    return createDimensionChain(listBeamPoints(beam), normal, units, clearanceMm);
+  });
+}
+
+export function createFrameDimensions(frame: FrameLayout, units: UnitSystem): Dimension[] {
+  return [
+    ...frame.zones.flatMap((zone) => createJoistDimensions(zone, units)),
+    ...createBeamDimensions(frame, units),
+  ];
+}

@@ -1,0 +1,105 @@
+import { getDirection, getDistance, getNormal, movePoint, type Point } from '../geometry/point';
+import { getRings } from '../geometry/polygon';
+import type { Segment } from '../geometry/segment';
+import { LUMBER_THICKNESS_MM } from '../lumber/sizes';
+import type { Member } from '../model/member';
+import { groupBy } from '../collections';
+import { clearObstacles, createOverallDimensions } from './dimensions';
+import { createDrawing, createLayer, type Drawing, type DrawingSource } from './drawing';
+import { createFrameDimensions } from './framingDimensions';
+import { createFramingLabels } from './framingLabels';
+import { createHouseLayer, getWallFootprint, getWallLines } from './houseWalls';
+import { createMemberLayers, listFailingMembers, type LayerOrder } from './memberLayers';
+import { getPlanSilhouette } from './silhouettes';
+import { ANGLE_TOLERANCE_RAD } from '../geometry/angle';
+
+/** Posts are drawn over the beams that hide them, as is usual on a framing plan. */
+const FRAME_LAYERS: LayerOrder = [
+  ['brace', 'brace'],
+  ['beam', 'beam'],
+  ['blocking', 'blocking'],
+  ['joist', 'joist', 'stringer', 'stair_header', 'stair_plate'],
+  ['rim', 'rim'],
+  ['ledger', 'ledger'],
+  ['guard', 'guard_post'],
+  ['post', 'post', 'stair_post'],
+];
+const FRAME_TYPES = new Set(FRAME_LAYERS.flatMap(([, ...types]) => types));
+
+const SPLICE_MARK_HALF_LENGTH_MM = 5 * LUMBER_THICKNESS_MM;
+const TIE_SYMBOL_RADIUS_MM = 85;
+
+/** A line across the beam wherever two pieces of a ply meet end to end. */
+function listSpliceMarks(members: readonly Member[]): Segment[] {
+  const pieceEnds = members
+    .filter(({ type }) => type === 'beam')
+    .flatMap(({ startMm, endMm }) => {
+      const direction = getDirection(startMm, endMm);
+      return [startMm, endMm].map((point) => ({ point, direction }));
+    });
+  const joints = groupBy(pieceEnds, ({ point }) =>
+    [point.x, point.y, point.z].map(Math.round).join(),
+  );
+  return [...joints.values()]
+    .filter(
+      (ends) =>
+        ends.length === 2 &&
+        getDistance(ends[0].direction, ends[1].direction) < ANGLE_TOLERANCE_RAD,
+    )
+    .map(([{ point, direction }]) => ({
+      start: movePoint(point, getNormal(direction), -SPLICE_MARK_HALF_LENGTH_MM),
+      end: movePoint(point, getNormal(direction), SPLICE_MARK_HALF_LENGTH_MM),
+    }));
+}
+
+function createTieSymbol({ x, y }: Point): Point[] {
+  return [
+    { x, y: y - TIE_SYMBOL_RADIUS_MM },
+    { x: x + TIE_SYMBOL_RADIUS_MM, y },
+    { x, y: y + TIE_SYMBOL_RADIUS_MM },
+    { x: x - TIE_SYMBOL_RADIUS_MM, y },
+  ];
+}
+
+/** The frame and its footings from above, with the members of failing checks highlighted. */
+export function drawFramingPlan(source: DrawingSource): Drawing {
+  const { project, model, t } = source;
+  const { sections, units } = project;
+  const walls = getWallLines(sections).map(getWallFootprint);
+  const footings = [...model.footings, ...model.stairs.flatMap((stair) => stair.footings)];
+  const failingMembers = listFailingMembers(model).filter(({ type }) => FRAME_TYPES.has(type));
+  const tiePoints = model.frames.flatMap(({ ledger }) => ledger?.lateralTiePoints ?? []);
+  const obstacles = [...walls, ...model.stairs.map(({ footprint }) => footprint)];
+  return createDrawing({
+    title: t('drawing.titles.framing'),
+    summary: t('drawing.summaries.framing', {
+      joistCount: model.members.filter(({ type }) => type === 'joist').length,
+      beamCount: model.frames.flatMap(({ beamLines }) => beamLines).length,
+      footingCount: model.footings.length,
+      failingCount: failingMembers.length,
+    }),
+    layers: [
+      createHouseLayer(walls, sections),
+      createLayer('footing', {
+        circles: footings.map(({ centerMm, diameterMm }) => ({
+          center: centerMm,
+          radiusMm: diameterMm / 2,
+        })),
+      }),
+      ...createMemberLayers(model.members, FRAME_LAYERS, getPlanSilhouette),
+      createLayer('failing', { polygons: failingMembers.map(getPlanSilhouette) }),
+      createLayer('symbol', { polygons: sections.flatMap(getRings) }),
+      createLayer('splice', { lines: listSpliceMarks(model.members) }),
+      createLayer('lateral_tie', { polygons: tiePoints.map(createTieSymbol) }),
+    ],
+    dimensions: [
+      ...model.frames
+        .flatMap((frame) => createFrameDimensions(frame, units))
+        .map((dimension) => clearObstacles(dimension, walls)),
+      ...createOverallDimensions(sections, units).map((dimension) =>
+        clearObstacles(dimension, obstacles),
+      ),
+    ],
+    labels: createFramingLabels(source),
+  });
+}
