@@ -1,4 +1,4 @@
-import type { FilePicker, Services, ShareService } from '../src/api/services';
+import type { FilePicker, GlSnapshotService, Services, ShareService } from '../src/api/services';
 import { createDevServices } from './devServices';
 import { createFakeFiles, type FakeFiles } from './fakes/fakeFiles';
 
@@ -13,6 +13,13 @@ const filePicker: FilePicker = {
       };
       input.click();
     }),
+};
+
+const glSnapshot: GlSnapshotService = {
+  capturePng: async ({ canvas }) => {
+    const response = await fetch((canvas as HTMLCanvasElement).toDataURL('image/png'));
+    return new Uint8Array(await response.arrayBuffer());
+  },
 };
 
 /** A download stands in for the share sheet. */
@@ -48,6 +55,7 @@ export function setUpBrowserPreview(): Services {
     ...createDevServices(parameters),
     files,
     filePicker,
+    glSnapshot,
     share: createDownloadService(files),
     // `crypto.randomUUID` is missing when the preview is opened over plain HTTP from another device.
     ids: { createId: () => crypto.getRandomValues(new Uint32Array(4)).join('-') },

@@ -35,6 +35,11 @@ export interface ShareService {
   shareFile(uri: string, options: { mimeType: string; dialogTitle: string }): Promise<void>;
 }
 
+export interface GlSnapshotService {
+  /** Encodes the frame that was just drawn to `gl` and not yet presented. */
+  capturePng(gl: WebGL2RenderingContext): Promise<Uint8Array>;
+}
+
 export interface Clock {
   getDate(): Date;
 }
@@ -92,6 +97,7 @@ export interface Services {
   files: FileService;
   filePicker: FilePicker;
   share: ShareService;
+  glSnapshot: GlSnapshotService;
   clock: Clock;
   ids: IdGenerator;
   locale: DeviceLocale;

@@ -17,6 +17,7 @@ export interface TestServices extends Services {
   files: FakeFiles;
   filePicker: { pickFile: jest.Mock };
   share: { shareFile: jest.Mock };
+  glSnapshot: { capturePng: jest.Mock };
   clock: { getDate: jest.Mock };
   subscription: FakeSubscriptionService;
 }
@@ -33,6 +34,7 @@ export function createTestServices(seed: AppSeed = {}): TestServices {
     files: createFakeFiles(),
     filePicker: { pickFile: jest.fn(async () => null) },
     share: { shareFile: jest.fn(async () => undefined) },
+    glSnapshot: { capturePng: jest.fn(async () => Uint8Array.of(137, 80, 78, 71)) },
     clock,
     ids: { createId: () => `id-${++idCount}` },
     locale: TEST_LOCALE,

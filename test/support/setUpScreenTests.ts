@@ -25,3 +25,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 10 }),
   };
 });
+
+// Node has no GL. The rest of three is real, so tests can inspect the scene that it is given.
+jest.mock('expo-gl', () => ({ GLView: 'GLView' }));
+jest.mock('three', () => ({
+  ...jest.requireActual('three/src/Three.Core.js'),
+  WebGLRenderer: jest.fn(() => ({
+    shadowMap: {},
+    setSize: jest.fn(),
+    render: jest.fn(),
+    dispose: jest.fn(),
+  })),
+}));

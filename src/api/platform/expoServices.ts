@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Services } from '../services';
 import { filePicker } from './filePicker';
 import { files } from './files';
+import { glSnapshot } from './glSnapshot';
 import { getDeviceLocale } from './locale';
 import { share } from './share';
 
@@ -13,6 +14,7 @@ export const expoServices: Omit<Services, 'secureStorage' | 'subscription'> = {
   files,
   filePicker,
   share,
+  glSnapshot,
   clock: { getDate: () => new Date() },
   ids: { createId: randomUUID },
   locale: getDeviceLocale(),

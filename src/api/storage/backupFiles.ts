@@ -1,13 +1,13 @@
 import { createFailure, createSuccess, type Result } from '../result';
 import type { Services } from '../services';
 import { parseBackup, serializeBackup, type Backup, type BackupParseError } from './backupFormat';
-import { deleteOutputFiles, writeOutputFile, type FileWriteError } from './outputFiles';
+import { shareOutputFile, type FileShareError } from './outputFiles';
 
 /** The size of Android's project database, which no backup can exceed. */
 export const MAX_BACKUP_MEGABYTES = 64;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
-export type BackupShareError = FileWriteError | 'share_failed';
+export type BackupShareError = FileShareError;
 export type BackupReadError =
   BackupParseError | 'too_large' | 'no_space_to_restore' | 'read_failed';
 
@@ -19,21 +19,14 @@ function getBackupFileName(createdAt: string): string {
   return `Joistwright-backup-${localDate}.json`;
 }
 
-export async function shareBackup(
+export function shareBackup(
   backup: Backup,
   dialogTitle: string,
-  { files, share }: Pick<Services, 'files' | 'share'>,
+  services: Pick<Services, 'files' | 'share'>,
 ): Promise<Result<null, BackupShareError>> {
-  try {
-    await deleteOutputFiles(files);
-    const fileName = getBackupFileName(backup.createdAt);
-    const uri = await writeOutputFile(files, fileName, serializeBackup(backup));
-    if (!uri.ok) return uri;
-    await share.shareFile(uri.value, { mimeType: 'application/json', dialogTitle });
-    return createSuccess(null);
-  } catch {
-    return createFailure('share_failed');
-  }
+  const fileName = getBackupFileName(backup.createdAt);
+  const file = { fileName, content: serializeBackup(backup), mimeType: 'application/json' };
+  return shareOutputFile(file, dialogTitle, services);
 }
 
 /** Succeeds with null when the user cancels the picker. */

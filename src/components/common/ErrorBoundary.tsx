@@ -4,6 +4,8 @@ import { ErrorState } from './ErrorState';
 
 interface ErrorBoundaryProps {
   onBack?: () => void;
+  /** Replaces the general error message. */
+  renderFallback?: (retry: () => void) => ReactNode;
   children: ReactNode;
 }
 
@@ -20,8 +22,8 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 
   render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
-    return (
-      <ErrorState onRetry={() => this.setState({ hasError: false })} onBack={this.props.onBack} />
-    );
+    const { renderFallback, onBack } = this.props;
+    const retry = (): void => this.setState({ hasError: false });
+    return renderFallback?.(retry) ?? <ErrorState onRetry={retry} onBack={onBack} />;
   }
 }

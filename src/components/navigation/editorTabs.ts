@@ -4,6 +4,7 @@ import type { IconName } from '../common/Icon';
 import { CostScreen } from '../cost/CostScreen';
 import { MaterialsScreen } from '../materials/MaterialsScreen';
 import { PlanScreen } from '../plan/PlanScreen';
+import { ViewerScreen } from '../viewer/ViewerScreen';
 import type { EditorTabName } from './routes';
 
 export interface EditorTab {
@@ -17,6 +18,7 @@ export interface EditorTab {
 
 export const EDITOR_TABS: readonly EditorTab[] = [
   { name: 'Plan', icon: 'floor-plan', component: PlanScreen },
+  { name: 'Viewer', icon: 'cube-outline', component: ViewerScreen },
   { name: 'Materials', icon: 'clipboard-list-outline', component: MaterialsScreen },
   { name: 'Cost', icon: 'calculator-variant-outline', component: CostScreen },
 ];

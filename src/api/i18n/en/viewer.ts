@@ -1,1 +1,34 @@
-export const viewer = {};
+export const viewer = {
+  summary: '3D model of the deck. View: {{view}}. Layers shown: {{layers}}.',
+  noLayers: 'none',
+  allLayersHidden: 'Every layer is off. Tap one above to show it.',
+  layerBar: 'Layers',
+  layers: {
+    framing: 'Framing',
+    boards: 'Deck boards',
+    guards: 'Railings',
+    posts: 'Posts',
+    footings: 'Footings',
+  },
+  viewBar: 'View',
+  views: {
+    isometric: 'Isometric',
+    top: 'Top plan',
+    front: 'Front',
+    side: 'Side',
+    understructure: 'Understructure',
+  },
+  cameraToolbar: 'Camera',
+  zoomToFit: 'Zoom to fit',
+  lockAxis: 'Lock axis: {{mode}}',
+  orbitModes: { free: 'Off', azimuth: 'Turn only', elevation: 'Tilt only' },
+  screenshot: 'Share a screenshot',
+  failedCheck: 'Fails: {{title}}',
+  footing: 'Footing · {{diameter}} diameter',
+  landingPad: 'Concrete landing pad',
+  thickness: '{{thickness}} thick',
+  depth: 'bottom {{depth}} below grade',
+  unavailableTitle: '3D is not available',
+  unavailableMessage:
+    'This device could not start its 3D graphics. Your project is safe, and the other tabs still work.',
+};

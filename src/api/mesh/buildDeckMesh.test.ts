@@ -1,0 +1,114 @@
+import fc from 'fast-check';
+
+import { buildTestScene } from '../../../test/support/buildTestScene';
+import { createTestProject } from '../../../test/support/createTestProject';
+import { findMeshDefects, getSolidVolumeMm3 } from '../../../test/support/meshInvariants';
+import { outlineArbitrary } from '../../../test/support/outlineArbitrary';
+import { getSignedArea } from '../geometry/polygon';
+import { buildDeckModel } from '../model/buildDeckModel';
+import { PRESET_IDS } from '../project/presets';
+import { buildDeckMesh } from './buildDeckMesh';
+import { DECK_LAYERS } from './layers';
+import { getLayerSolids } from './mesh';
+import { pickSolid } from './pickSolid';
+
+function findSceneDefects(options) {
+  const { deckMesh, contextMesh } = buildTestScene(options);
+  return [deckMesh, contextMesh].flatMap(findMeshDefects);
+}
+
+const model = buildDeckModel(createTestProject({ heightIn: 60, stairEdgeIndex: 2 }));
+const mesh = buildDeckMesh(model);
+const solids = getLayerSolids(mesh, DECK_LAYERS);
+
+function findMemberSolid(type) {
+  return solids.find(({ part }) => part.member?.type === type);
+}
+
+describe('every solid is closed, with a positive volume and outward normals', () => {
+  test.each(PRESET_IDS)('in the %s preset', (presetId) => {
+    expect(findSceneDefects({ presetId })).toEqual([]);
+  });
+
+  test.each([0, 6, 157])('at a height of %d in', (heightIn) => {
+    expect(findSceneDefects({ heightIn, stairEdgeIndex: 2 })).toEqual([]);
+  });
+
+  test('on generated outlines', () => {
+    fc.assert(
+      fc.property(outlineArbitrary, (options) => {
+        expect(findSceneDefects(options)).toEqual([]);
+      }),
+      { seed: 8, numRuns: 10 },
+    );
+  });
+});
+
+test('the validator reports a solid that is inside out', () => {
+  const positionsMm = mesh.positionsMm.map((value) => -value);
+  expect(findMeshDefects({ ...mesh, positionsMm })).toContain('L1 has no positive volume');
+});
+
+test('the validator reports a missing triangle', () => {
+  const offset = 3 * findMemberSolid('ledger').firstTriangle;
+  const indexes = mesh.indexes.slice().fill(0, offset, offset + 3);
+  expect(findMeshDefects({ ...mesh, indexes })).toContain('L1 is not closed');
+});
+
+test('each member is exactly one solid', () => {
+  const ids = solids.flatMap(({ part }) => part.member?.id ?? []);
+  expect(ids.sort()).toEqual(model.members.map(({ id }) => id).sort());
+});
+
+test('the plan maps to x and z, and height to y', () => {
+  const { min, max } = findMemberSolid('ledger').boundsMm;
+  expect([min.z, max.z, max.y].map(Math.round)).toEqual([0, 38, 1499]);
+  expect(max.x).toBeGreaterThan(4800);
+});
+
+test('a stringer has the volume of its notched profile', () => {
+  const expectedMm3 = Math.abs(getSignedArea(model.stairs[0].stringer.profile)) * 38.1;
+  expect(getSolidVolumeMm3(mesh, findMemberSolid('stringer')) / expectedMm3).toBeCloseTo(1, 4);
+});
+
+test.each([
+  ['stringer', 'framing'],
+  ['tread', 'boards'],
+  ['guard_post', 'guards'],
+  ['post', 'posts'],
+])('a %s is in the %s layer', (type, layer) => {
+  expect(getLayerSolids(mesh, [layer])).toContain(findMemberSolid(type));
+});
+
+test('footings reach the 36 in frost depth', () => {
+  expect(mesh.boundsMm.min.y).toBeCloseTo(-914.4);
+});
+
+test('the landing pad is in the footings layer', () => {
+  expect(getLayerSolids(mesh, ['footings']).map(({ part }) => part.kind)).toContain('landing_pad');
+});
+
+describe('pickSolid', () => {
+  const { startMm } = model.members.find(
+    ({ type, startMm }) => type === 'joist' && startMm.x > 1000 && startMm.x < 4000,
+  );
+  const ray = { originMm: { x: startMm.x, y: 5000, z: 1060 }, direction: { x: 0, y: -1, z: 0 } };
+
+  test('returns the nearest solid and the point on it', () => {
+    const { solid, pointMm } = pickSolid(mesh, solids, ray);
+    expect([solid.part.member.type, Math.round(pointMm.y)]).toEqual(['board', 1524]);
+  });
+
+  test('passes through hidden layers', () => {
+    expect(pickSolid(mesh, getLayerSolids(mesh, ['framing']), ray).solid.part.member.type).toBe(
+      'joist',
+    );
+  });
+
+  test('misses the empty corner of a stringer’s bounding box', () => {
+    const stringer = findMemberSolid('stringer');
+    const { max } = stringer.boundsMm;
+    const originMm = { x: -1000, y: max.y - 10, z: max.z - 10 };
+    expect(pickSolid(mesh, [stringer], { originMm, direction: { x: 1, y: 0, z: 0 } })).toBeNull();
+  });
+});

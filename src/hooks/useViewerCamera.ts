@@ -1,0 +1,67 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { SceneContent } from '../api/mesh/buildSceneContent';
+import type { CameraPose, ViewSize } from '../api/mesh/camera/cameraPose';
+import { createCameraStore, type CameraStore } from '../api/mesh/camera/cameraStore';
+import { fitCamera } from '../api/mesh/camera/fitCamera';
+import { fitPreset } from '../api/mesh/camera/fitPreset';
+import { getPresetDirection, type ViewPresetId } from '../api/mesh/camera/viewPresets';
+import type { MeshSolid } from '../api/mesh/mesh';
+
+interface ViewerCamera {
+  cameraStore: CameraStore;
+  size: ViewSize;
+  /** False until the first layout gives `size` its real value. */
+  isMeasured: boolean;
+  resizeView: (size: ViewSize) => void;
+  showPreset: (presetId: ViewPresetId) => void;
+  /** Fits the visible solids, from the current direction. */
+  zoomToFit: () => void;
+}
+
+const UNMEASURED_SIZE: ViewSize = { width: 1, height: 1 };
+
+/** The camera returns to `presetId` when the deck or the size of the view changes. */
+export function useViewerCamera(
+  content: SceneContent,
+  visibleSolids: readonly MeshSolid[],
+  presetId: ViewPresetId,
+): ViewerCamera {
+  const isMotionReduced = useReducedMotion();
+  const [size, setSize] = useState(UNMEASURED_SIZE);
+  const [cameraStore] = useState(() =>
+    createCameraStore(
+      fitCamera(getPresetDirection(presetId, content), [content.deckMesh.boundsMm], size),
+    ),
+  );
+  const getPresetId = useEffectEvent(() => presetId);
+
+  useEffect(() => {
+    const { moveCamera, stopAnimation } = cameraStore.getState();
+    if (size !== UNMEASURED_SIZE) moveCamera(() => fitPreset(getPresetId(), content, size));
+    return stopAnimation;
+  }, [cameraStore, content, size]);
+
+  function showPose(pose: CameraPose): void {
+    const { moveCamera, animateCamera } = cameraStore.getState();
+    if (isMotionReduced) moveCamera(() => pose);
+    else animateCamera(pose);
+  }
+
+  return {
+    cameraStore,
+    size,
+    isMeasured: size !== UNMEASURED_SIZE,
+    resizeView: ({ width, height }) => {
+      // A hidden tab can be laid out with no size.
+      if (width > 0 && height > 0 && (width !== size.width || height !== size.height))
+        setSize({ width, height });
+    },
+    showPreset: (newPresetId) => showPose(fitPreset(newPresetId, content, size)),
+    zoomToFit: () => {
+      const boxes = visibleSolids.map(({ boundsMm }) => boundsMm);
+      if (boxes.length > 0) showPose(fitCamera(cameraStore.getState().pose, boxes, size));
+    },
+  };
+}
