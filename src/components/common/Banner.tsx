@@ -7,7 +7,7 @@ import { ROW_STYLE } from './RowLabel';
 import { RADIUS, SPACING, useColors, type ColorToken } from './theme';
 import { Touchable } from './Touchable';
 
-const TONES = {
+export const TONES = {
   info: { icon: 'information', color: 'primary', softColor: 'primarySoft' },
   pass: { icon: 'check-circle', color: 'pass', softColor: 'passSoft' },
   warn: { icon: 'alert', color: 'warn', softColor: 'warnSoft' },

@@ -17,6 +17,8 @@ const VARIANT_COLORS = {
 
 interface ButtonProps {
   label: string;
+  /** Read by screen readers where several buttons have the same label. */
+  accessibleLabel?: string;
   onPress: () => void;
   variant?: keyof typeof VARIANT_COLORS;
   icon?: IconName;
@@ -28,6 +30,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  accessibleLabel = label,
   onPress,
   variant = 'primary',
   icon,
@@ -40,7 +43,7 @@ export function Button({
   const { background, foreground } = VARIANT_COLORS[variant];
   return (
     <Touchable
-      aria-label={isLocked ? t('common.lockedAction', { label }) : label}
+      aria-label={isLocked ? t('common.lockedAction', { label: accessibleLabel }) : accessibleLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}

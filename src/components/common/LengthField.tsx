@@ -27,7 +27,7 @@ const SYMBOL_KEYS: Record<UnitSystem, SymbolKey[]> = {
 
 interface LengthFieldProps extends Pick<
   NumberFieldProps,
-  'label' | 'isLabelHidden' | 'hint' | 'onCommit' | 'onAutomatic'
+  'label' | 'isLabelHidden' | 'hint' | 'autoFocus' | 'onCommit' | 'onAutomatic' | 'nullLabel'
 > {
   /** Null reads "Automatic". */
   valueMm: number | null;

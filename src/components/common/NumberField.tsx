@@ -14,6 +14,7 @@ export interface NumberFieldProps {
   label: string;
   isLabelHidden?: boolean;
   hint?: string;
+  autoFocus?: boolean;
   /** Null reads "Automatic". */
   value: number | null;
   format: (value: number) => string;
@@ -28,6 +29,8 @@ export interface NumberFieldProps {
   onCommit: (value: number) => Refusal;
   /** Lets the user return the field to "Automatic", by emptying it or with a button. */
   onAutomatic?: () => Refusal;
+  /** Replaces "Automatic" where a null value means something else. */
+  nullLabel?: string;
 }
 
 function preventLineBreaks(text: string): string {
@@ -44,9 +47,11 @@ export function NumberField({
   symbolKeys = [],
   onCommit,
   onAutomatic,
+  nullLabel,
   ...labelProps
 }: NumberFieldProps): ReactElement {
   const { t } = useTranslation();
+  const nullText = nullLabel ?? t('fields.automatic');
 
   function commitText(text: string): Refusal {
     const parsed = parse(text);
@@ -57,7 +62,7 @@ export function NumberField({
       cause: t(`fields.errors.${result.error}`, { example: preventLineBreaks(example) }),
       min: preventLineBreaks(format(range.min)),
       max: preventLineBreaks(format(range.max)),
-      current: value === null ? t('fields.automatic') : preventLineBreaks(format(value)),
+      current: value === null ? nullText : preventLineBreaks(format(value)),
     });
   }
 
@@ -68,7 +73,7 @@ export function NumberField({
       {...labelProps}
       {...inputProps}
       preview={preview?.ok ? `= ${format(preview.value)}` : undefined}
-      placeholder={onAutomatic && t('fields.automatic')}
+      placeholder={onAutomatic && nullText}
       selectTextOnFocus
       symbolKeys={symbolKeys}
       trailing={
@@ -77,7 +82,9 @@ export function NumberField({
           <IconButton
             icon="restore"
             color="primary"
-            label={t('fields.useAutomatic', { label: labelProps.label })}
+            label={t(nullLabel ? 'fields.clear' : 'fields.useAutomatic', {
+              label: labelProps.label,
+            })}
             onPress={onAutomatic}
           />
         )

@@ -13,3 +13,10 @@ export interface ChoiceFieldProps<T> {
   options: readonly FieldOption<T>[];
   onChange: (value: T) => Refusal;
 }
+
+export function createOptions<T>(
+  values: readonly T[],
+  getLabel: (value: T) => string = String,
+): FieldOption<T>[] {
+  return values.map((value) => ({ value, label: getLabel(value) }));
+}

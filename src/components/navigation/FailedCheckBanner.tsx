@@ -1,12 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeCheck } from '../../api/model/checks/describeCheck';
 import { useDeckModel } from '../../hooks/useDeckModel';
 import { useProject } from '../../hooks/useProject';
 import { Banner } from '../common/Banner';
-import { Sheet } from '../common/Sheet';
-import { EDITOR_TABS } from './editorTabs';
 import { getCheckTab } from './getCheckTab';
 import type { EditorTabName, EditorTabParamList } from './routes';
 
@@ -14,39 +11,30 @@ interface FailedCheckBannerProps {
   onOpenTab: (name: EditorTabName, params: EditorTabParamList[EditorTabName]) => void;
 }
 
-/** Opens the first failing check on its tab, or in a sheet when no registered tab lists it. */
+/** Opens the first failing check, with its fixes, on its tab. */
 export function FailedCheckBanner({ onOpenTab }: FailedCheckBannerProps): ReactElement | null {
   const { t } = useTranslation();
-  const { project, selectSection } = useProject();
+  const { selectSection } = useProject();
   const failedChecks = useDeckModel().checks.filter(({ status }) => status === 'fail');
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (failedChecks.length === 0) return null;
 
-  const { title, message } = describeCheck(failedChecks[0], t, project.units);
+  const [{ code, sectionId, stairId }] = failedChecks;
 
   function openCheck(): void {
-    const { code, sectionId, stairId } = failedChecks[0];
-    const tabName = getCheckTab(code);
     selectSection(sectionId);
-    if (EDITOR_TABS.some(({ name }) => name === tabName))
-      onOpenTab(tabName, { check: { code, sectionId, stairId } });
-    else setIsSheetOpen(true);
+    onOpenTab(getCheckTab(code), { check: { code, sectionId, stairId } });
   }
 
   return (
-    <>
-      <Banner
-        tone="fail"
-        variant="bar"
-        message={t('editor.failedChecks', { count: failedChecks.length, title })}
-        actionLabel={t('editor.viewCheck')}
-        onPress={openCheck}
-      />
-      {isSheetOpen && (
-        <Sheet title={title} onClose={() => setIsSheetOpen(false)}>
-          <Banner tone="fail" message={message} />
-        </Sheet>
-      )}
-    </>
+    <Banner
+      tone="fail"
+      variant="bar"
+      message={t('editor.failedChecks', {
+        count: failedChecks.length,
+        title: t(`checks.${code}.title`),
+      })}
+      actionLabel={t('editor.viewCheck')}
+      onPress={openCheck}
+    />
   );
 }

@@ -4,6 +4,8 @@ import type { IconName } from '../common/Icon';
 import { CostScreen } from '../cost/CostScreen';
 import { MaterialsScreen } from '../materials/MaterialsScreen';
 import { PlanScreen } from '../plan/PlanScreen';
+import { StairsScreen } from '../stairs/StairsScreen';
+import { StructureScreen } from '../structure/StructureScreen';
 import { ViewerScreen } from '../viewer/ViewerScreen';
 import type { EditorTabName } from './routes';
 
@@ -18,6 +20,8 @@ export interface EditorTab {
 
 export const EDITOR_TABS: readonly EditorTab[] = [
   { name: 'Plan', icon: 'floor-plan', component: PlanScreen },
+  { name: 'Structure', icon: 'view-column-outline', component: StructureScreen },
+  { name: 'Stairs', icon: 'stairs', component: StairsScreen },
   { name: 'Viewer', icon: 'cube-outline', component: ViewerScreen },
   { name: 'Materials', icon: 'clipboard-list-outline', component: MaterialsScreen },
   { name: 'Cost', icon: 'calculator-variant-outline', component: CostScreen },

@@ -1,4 +1,4 @@
-import type { Check } from '../../api/model/checks/check';
+import type { CheckParams } from '../../hooks/useOpenCheck';
 
 export type RootStackParamList = {
   Disclaimer: undefined;
@@ -14,8 +14,5 @@ export type RootStackParamList = {
 export type EditorTabName =
   'Plan' | 'Structure' | 'Stairs' | 'Viewer' | 'Materials' | 'Cost' | 'Export';
 
-/** The red banner passes the check that the tab should scroll to. */
-export type EditorTabParamList = Record<
-  EditorTabName,
-  { check: Pick<Check, 'code' | 'sectionId' | 'stairId'> } | undefined
->;
+/** The red banner passes the check whose fixes the tab should show. */
+export type EditorTabParamList = Record<EditorTabName, CheckParams>;

@@ -14,6 +14,8 @@ export const common = {
   loading: 'Loading…',
   calculating: 'Calculating…',
   level: 'Level {{number}}',
+  levels: 'Levels',
+  failingOption: '{{label}}, fails a check',
   premium: 'Premium',
   lockedAction: '{{label}}, needs Premium',
   notSaved: 'Not saved. Free up some storage before you close the app.',

@@ -1,6 +1,8 @@
 export const fields = {
   automatic: 'Automatic',
+  automaticValue: 'Currently {{value}}.',
   useAutomatic: 'Set {{label}} to automatic',
+  clear: 'Clear {{label}}',
   invalidNumber: '{{cause}} Enter {{min}} to {{max}}. Still using {{current}}.',
   errors: {
     empty: 'This needs a value.',

@@ -1,7 +1,10 @@
 export const suggestions = {
   showFixes: 'Show fixes',
   showFixesFor: 'Show fixes for {{title}}',
+  fix: 'Fix',
   title: 'Ways to fix it',
+  priceNote: 'Each price is the change in your total.',
+  sortByPrice: 'Show cheapest first',
   searching: 'Checking possible fixes…',
   pricing: 'Pricing…',
   none: 'No single change clears this. Follow the advice above, or change the outline.',

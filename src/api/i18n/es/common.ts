@@ -16,6 +16,8 @@ export const common: typeof english = {
   loading: 'Cargando…',
   calculating: 'Calculando…',
   level: 'Nivel {{number}}',
+  levels: 'Niveles',
+  failingOption: '{{label}}, no cumple una revisión',
   premium: 'Premium',
   lockedAction: '{{label}}, requiere Premium',
   notSaved: 'Sin guardar. Libere espacio antes de cerrar la app.',

@@ -2,7 +2,9 @@ import type { fields as english } from '../en/fields';
 
 export const fields: typeof english = {
   automatic: 'Automático',
+  automaticValue: 'Ahora es de {{value}}.',
   useAutomatic: 'Poner {{label}} en automático',
+  clear: 'Borrar {{label}}',
   invalidNumber: '{{cause}} Escriba de {{min}} a {{max}}. Se mantiene {{current}}.',
   errors: {
     empty: 'Falta el valor.',

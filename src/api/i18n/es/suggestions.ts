@@ -3,7 +3,10 @@ import type { suggestions as english } from '../en/suggestions';
 export const suggestions: typeof english = {
   showFixes: 'Ver soluciones',
   showFixesFor: 'Ver soluciones para {{title}}',
+  fix: 'Corregir',
   title: 'Cómo corregirlo',
+  priceNote: 'Cada precio es el cambio en su total.',
+  sortByPrice: 'Ordenar por precio',
   searching: 'Revisando posibles soluciones…',
   pricing: 'Cotizando…',
   none: 'Ningún cambio simple lo corrige. Siga el consejo de arriba o cambie el contorno.',

@@ -1,0 +1,114 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { findEdge, listSectionEdges } from '../../api/drawing/sectionEdges';
+import { describeCheck } from '../../api/model/checks/describeCheck';
+import { repositionStair } from '../../api/model/stairs/positionStair';
+import { removeStair } from '../../api/project/edits/stairEdits';
+import type { Stair } from '../../api/project/projectSchema';
+import { useDeckModel } from '../../hooks/useDeckModel';
+import { useProject } from '../../hooks/useProject';
+import { CheckedForm } from '../checks/CheckedForm';
+import { AppText } from '../common/AppText';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Collapsible } from '../common/Collapsible';
+import { ConfirmDialog } from '../common/ConfirmDialog';
+import { BayMarks } from './BayMarks';
+import { EdgePicker } from './EdgePicker';
+import { GuardRequiredNotice } from './GuardRequiredNotice';
+import { StairFieldsCard } from './StairFieldsCard';
+import { StairProfileCard } from './StairProfileCard';
+import { StringerMarksCard } from './StringerMarksCard';
+
+function RemoveStairButton({ stair }: { stair: Stair }): ReactElement {
+  const { t } = useTranslation();
+  const { project, editProject } = useProject();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const label = t('stairs.remove', { number: project.stairs.indexOf(stair) + 1 });
+  return (
+    <>
+      <Button
+        variant="text"
+        icon="trash-can-outline"
+        label={label}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title={label}
+          message={t('stairs.removeMessage')}
+          confirmLabel={t('common.remove')}
+          isDestructive
+          onConfirm={() => editProject(removeStair(stair.id))}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface StairViewProps {
+  header: ReactNode;
+  stair: Stair;
+}
+
+export function StairView({ header, stair }: StairViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { project, editProject } = useProject();
+  const model = useDeckModel();
+  const { units } = project;
+  const layout = model.stairs.find(({ stairId }) => stairId === stair.id);
+  const checks = model.checks.filter(({ stairId }) => stairId === stair.id);
+  const edge = findEdge(listSectionEdges(project.sections), stair);
+  const fieldsCard = (
+    <StairFieldsCard key="fields" stair={stair} layout={layout} edgeLengthMm={edge?.lengthMm} />
+  );
+  const locationCard = (
+    <Card key="location" title={t('stairs.location')}>
+      <EdgePicker
+        instruction={t('stairs.moveInstruction')}
+        edge={edge}
+        highlight={layout?.opening}
+        onChange={({ sectionId, id }) =>
+          editProject(repositionStair(project, stair, { sectionId, edgeId: id }))
+        }
+      />
+    </Card>
+  );
+  return (
+    <CheckedForm checks={checks}>
+      {header}
+      {layout ? (
+        <StairProfileCard layout={layout} />
+      ) : (
+        checks.map((check) => (
+          <Banner
+            key={check.code}
+            tone={check.status}
+            message={describeCheck(check, t, units).message}
+          />
+        ))
+      )}
+      {layout && <GuardRequiredNotice sectionId={stair.sectionId} />}
+      {edge && !edge.isHouseEdge ? [fieldsCard, locationCard] : [locationCard, fieldsCard]}
+      {layout?.stringer && (
+        <StringerMarksCard stringer={layout.stringer} stepMarks={layout.stepMarks} units={units} />
+      )}
+      {layout && layout.guards.length > 0 && (
+        <Card title={t('stairs.guards.stairMarks')}>
+          <AppText variant="caption" color="textSecondary">
+            {t('stairs.guards.stairMarksNote')}
+          </AppText>
+          {layout.guards.map(({ side, bays }) => (
+            <Collapsible key={side} title={t(`stairs.guards.sides.${side}`)}>
+              <BayMarks bays={bays} units={units} />
+            </Collapsible>
+          ))}
+        </Card>
+      )}
+      <RemoveStairButton stair={stair} />
+    </CheckedForm>
+  );
+}

@@ -1,0 +1,65 @@
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { listScheduledFootings } from '../../api/drawing/footingSchedule';
+import { useDeckModel } from '../../hooks/useDeckModel';
+import { useDrawing } from '../../hooks/useDrawing';
+import { useDrawingHeight } from '../../hooks/useDrawingHeight';
+import { useProject } from '../../hooks/useProject';
+import { CheckedForm } from '../checks/CheckedForm';
+import { FixesSheet } from '../checks/FixesSheet';
+import { SectionSelector } from '../checks/SectionSelector';
+import { Card } from '../common/Card';
+import { DrawingView } from '../drawing/DrawingView';
+import { getCheckTab } from '../navigation/getCheckTab';
+import { DeckingCard } from './DeckingCard';
+import { FramingCard } from './FramingCard';
+import { PostTableHeader, PostTableRow } from './PostTable';
+import { SupportCard } from './SupportCard';
+
+function FramingPlan(): ReactElement {
+  return (
+    <Card style={styles.plan}>
+      <DrawingView drawing={useDrawing('framing')} height={useDrawingHeight()} />
+    </Card>
+  );
+}
+
+export function StructureScreen(): ReactElement {
+  const { project, selectedSection, editProject } = useProject();
+  const model = useDeckModel();
+  const { units } = project;
+  const checks = model.checks.filter(({ code }) => getCheckTab(code) === 'Structure');
+  const footings = listScheduledFootings(model, selectedSection);
+  return (
+    <>
+      <CheckedForm
+        checks={checks.filter(({ sectionId }) => sectionId === selectedSection.id)}
+        table={{
+          header: <PostTableHeader footings={footings} />,
+          rows: footings,
+          renderRow: ({ item }) => (
+            <PostTableRow footing={item} units={units} isLast={item === footings.at(-1)} />
+          ),
+        }}
+      >
+        <SectionSelector checks={checks} />
+        <FramingPlan />
+        {/* The key discards text that a field refused on another level. */}
+        <Fragment key={selectedSection.id}>
+          <FramingCard />
+          <SupportCard />
+          <DeckingCard
+            sectionId={selectedSection.id}
+            decking={selectedSection.decking}
+            units={units}
+            editProject={editProject}
+          />
+        </Fragment>
+      </CheckedForm>
+      <FixesSheet />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ plan: { padding: 0 } });
