@@ -44,12 +44,22 @@ function keepFieldFocusOnTap(): void {
   });
 }
 
+/** A browser follows a tap on a canvas with a click, which would hit the dialog that the tap opened. */
+function suppressClickAfterGesture(): void {
+  document.addEventListener('touchend', (event) => {
+    const isOnCanvas =
+      event.target instanceof HTMLElement && event.target.style.touchAction === 'none';
+    if (isOnCanvas && event.cancelable) event.preventDefault();
+  });
+}
+
 /** `?store=<mode>`, `?premium=1` or `0`, and `?disk=full` control the stand-ins. */
 export function setUpBrowserPreview(): Services {
   const parameters = Object.fromEntries(new URLSearchParams(window.location.search));
   const files = createFakeFiles();
   if (parameters.disk === 'full') files.setFreeBytes(0);
   keepFieldFocusOnTap();
+  suppressClickAfterGesture();
 
   return {
     ...createDevServices(parameters),

@@ -40,6 +40,11 @@ export interface GlSnapshotService {
   capturePng(gl: WebGL2RenderingContext): Promise<Uint8Array>;
 }
 
+export interface Haptics {
+  /** The light tick of a selection that changes. It never throws. */
+  playTick(): void;
+}
+
 export interface Clock {
   getDate(): Date;
 }
@@ -98,6 +103,7 @@ export interface Services {
   filePicker: FilePicker;
   share: ShareService;
   glSnapshot: GlSnapshotService;
+  haptics: Haptics;
   clock: Clock;
   ids: IdGenerator;
   locale: DeviceLocale;

@@ -18,6 +18,7 @@ export interface TestServices extends Services {
   filePicker: { pickFile: jest.Mock };
   share: { shareFile: jest.Mock };
   glSnapshot: { capturePng: jest.Mock };
+  haptics: { playTick: jest.Mock };
   clock: { getDate: jest.Mock };
   subscription: FakeSubscriptionService;
 }
@@ -35,6 +36,7 @@ export function createTestServices(seed: AppSeed = {}): TestServices {
     filePicker: { pickFile: jest.fn(async () => null) },
     share: { shareFile: jest.fn(async () => undefined) },
     glSnapshot: { capturePng: jest.fn(async () => Uint8Array.of(137, 80, 78, 71)) },
+    haptics: { playTick: jest.fn() },
     clock,
     ids: { createId: () => `id-${++idCount}` },
     locale: TEST_LOCALE,

@@ -45,7 +45,7 @@ export async function waitForEstimate(): Promise<void> {
 }
 
 /** Runs a user action, and waits for the promises and the estimate that it starts. */
-async function performAction(action: () => void): Promise<void> {
+export async function performAction(action: () => void): Promise<void> {
   await act(async () => action());
   await waitForEstimate();
 }

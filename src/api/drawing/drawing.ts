@@ -58,6 +58,8 @@ export interface Dimension extends Segment {
   /** The depth of what the line must clear, past the farther of the two points. */
   clearanceMm: number;
   text: string;
+  /** The layout omits the dimension at a scale that makes its font larger than this. */
+  maxFontSizeMm?: number;
   target?: AnnotationTarget;
 }
 
@@ -68,6 +70,8 @@ export interface Label {
   direction?: Point;
   /** Sets the text beside a symbol of this radius, with a leader, instead of on `anchor`. */
   standoffMm?: number;
+  /** The side of the symbol that is tried first. The default is above it and to the right. */
+  preferredSide?: Point;
   /** The layout omits the label at a scale that makes its text wider than this. */
   maxWidthMm?: number;
   target?: AnnotationTarget;
@@ -83,6 +87,8 @@ export interface Drawing {
   dimensions: Dimension[];
   /** In order of priority. */
   labels: Label[];
+  /** Convex shapes that no text may cover. */
+  protectedShapes?: Rings;
   /** Of the layers alone, because the size of annotations depends on the scale. */
   bounds: Bounds;
 }

@@ -8,6 +8,8 @@ import type { Dimension } from './drawing';
 
 /** A beam at most this far inside the deck is dimensioned outside it. */
 const MAX_EDGE_BEAM_SETBACK_MM = 1000;
+/** About 8 pt at 1:100. Any larger, and dimensions inside the deck would hide its frame. */
+const MAX_INTERIOR_FONT_SIZE_MM = 285;
 
 interface Side {
   normal: Point;
@@ -57,19 +59,33 @@ function getPostLayoutKey(beam: BeamLine): string {
 }
 
 /** The post spacing and overhangs, once for each set of beams that share them. */
-function createBeamDimensions({ beamLines, zones }: FrameLayout, units: UnitSystem): Dimension[] {
-  const corners = zones.flatMap(({ outline }) => outline);
+function createBeamDimensions(
+  beamLines: readonly BeamLine[],
+  corners: readonly Point[],
+  units: UnitSystem,
+): Dimension[] {
   return [...groupBy(beamLines, getPostLayoutKey).values()].flatMap((beams) => {
     const beam = findMinBy(beams, (line) => findNearerSide(line, corners).depthMm) ?? beams[0];
     const { normal, depthMm } = findNearerSide(beam, corners);
-    const clearanceMm = depthMm <= MAX_EDGE_BEAM_SETBACK_MM ? depthMm : 0;
-    return createDimensionChain(listBeamPoints(beam), normal, units, clearanceMm);
+    const placement =
+      depthMm <= MAX_EDGE_BEAM_SETBACK_MM
+        ? { clearanceMm: depthMm }
+        : { maxFontSizeMm: MAX_INTERIOR_FONT_SIZE_MM };
+    return createDimensionChain(listBeamPoints(beam), normal, units).map((dimension) => ({
+      ...dimension,
+      ...placement,
+    }));
   });
 }
 
-export function createFrameDimensions(frame: FrameLayout, units: UnitSystem): Dimension[] {
+export function createFrameDimensions(
+  frames: readonly FrameLayout[],
+  units: UnitSystem,
+): Dimension[] {
+  const zones = frames.flatMap((frame) => frame.zones);
+  const corners = zones.flatMap(({ outline }) => outline);
   return [
-    ...frame.zones.flatMap((zone) => createJoistDimensions(zone, units)),
-    ...createBeamDimensions(frame, units),
+    ...zones.flatMap((zone) => createJoistDimensions(zone, units)),
+    ...frames.flatMap(({ beamLines }) => createBeamDimensions(beamLines, corners, units)),
   ];
 }

@@ -22,7 +22,7 @@ const MARK_CELL_MM = 3000;
 /** Any wider, and the labels of a large deck's footings would hide its frame. */
 const MAX_FOOTING_LABEL_WIDTH_MM = 1400;
 const MAX_POST_LABEL_WIDTH_MM = 800;
-const MAX_TIE_LABEL_WIDTH_MM = 1600;
+const MAX_TIE_LABEL_WIDTH_MM = 2000;
 
 /** The name of `model.footings[footingIndex]` on every plan and schedule. */
 export function getFootingMark(footingIndex: number): string {

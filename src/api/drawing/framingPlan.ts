@@ -68,7 +68,10 @@ export function drawFramingPlan(source: DrawingSource): Drawing {
   const walls = getWallLines(sections).map(getWallFootprint);
   const footings = [...model.footings, ...model.stairs.flatMap((stair) => stair.footings)];
   const failingMembers = listFailingMembers(model).filter(({ type }) => FRAME_TYPES.has(type));
-  const tiePoints = model.frames.flatMap(({ ledger }) => ledger?.lateralTiePoints ?? []);
+  const tieSymbols = model.frames
+    .flatMap(({ ledger }) => ledger?.lateralTiePoints ?? [])
+    .map(createTieSymbol);
+  const posts = model.members.filter(({ type }) => type === 'post');
   const obstacles = [...walls, ...model.stairs.map(({ footprint }) => footprint)];
   return createDrawing({
     title: t('drawing.titles.framing'),
@@ -90,16 +93,17 @@ export function drawFramingPlan(source: DrawingSource): Drawing {
       createLayer('failing', { polygons: failingMembers.map(getPlanSilhouette) }),
       createLayer('symbol', { polygons: sections.flatMap(getRings) }),
       createLayer('splice', { lines: listSpliceMarks(model.members) }),
-      createLayer('lateral_tie', { polygons: tiePoints.map(createTieSymbol) }),
+      createLayer('lateral_tie', { polygons: tieSymbols }),
     ],
     dimensions: [
-      ...model.frames
-        .flatMap((frame) => createFrameDimensions(frame, units))
-        .map((dimension) => clearObstacles(dimension, walls)),
+      ...createFrameDimensions(model.frames, units).map((dimension) =>
+        clearObstacles(dimension, walls),
+      ),
       ...createOverallDimensions(sections, units).map((dimension) =>
         clearObstacles(dimension, obstacles),
       ),
     ],
     labels: createFramingLabels(source),
+    protectedShapes: [...posts.map(getPlanSilhouette), ...tieSymbols],
   });
 }

@@ -1,8 +1,9 @@
 import { getBoundsRing } from '../geometry/localAxes';
 import { getBounds, type Bounds } from '../geometry/polygon';
-import type { Drawing, DrawingLayer } from './drawing';
+import type { AnnotationTarget, Drawing, DrawingLayer } from './drawing';
 import { createOccupancy } from './occupancy';
 import { generateDimensionPlacements, type PlacedDimension } from './placeDimension';
+import type { PlacedText } from './placedText';
 import { generateLabelPlacements, type PlacedLabel } from './placeLabel';
 
 export interface AnnotationLayout {
@@ -29,18 +30,19 @@ function findFirst<T>(items: Iterable<T>, isMatch: (item: T) => boolean): T | nu
 }
 
 /**
- * Gives each annotation, in order, its best position where its text touches no other text and no
- * dimension line. One that has no such position is left out.
+ * Gives each annotation, in order, its best position where its text touches no other text,
+ * dimension line or protected shape. One that has no such position is left out.
  */
 export function layOutAnnotations(
-  drawing: Pick<Drawing, 'dimensions' | 'labels'>,
+  drawing: Pick<Drawing, 'dimensions' | 'labels' | 'protectedShapes'>,
   fontSizeMm: number,
 ): AnnotationLayout {
   const cellSizeMm = Math.max(MIN_CELL_SIZE_MM, CELL_SIZE_EM * fontSizeMm);
   const texts = createOccupancy(cellSizeMm);
-  const lines = createOccupancy(cellSizeMm);
+  const obstacles = createOccupancy(cellSizeMm);
+  for (const shape of drawing.protectedShapes ?? []) obstacles.addShape(shape);
   const isTextClear = ({ text }: PlacedDimension | PlacedLabel): boolean =>
-    texts.isFree(text.box) && lines.isFree(text.box);
+    texts.isFree(text.box) && obstacles.isFree(text.box);
 
   const layout: AnnotationLayout = { dimensions: [], labels: [] };
   for (const dimension of drawing.dimensions) {
@@ -51,7 +53,7 @@ export function layOutAnnotations(
     );
     if (!placed) continue;
     texts.addShape(placed.text.box);
-    lines.addShape([placed.line.start, placed.line.end]);
+    obstacles.addShape([placed.line.start, placed.line.end]);
     layout.dimensions.push(placed);
   }
   for (const label of drawing.labels) {
@@ -76,4 +78,15 @@ export function layOutDrawing(drawing: Drawing, fontSizeMm: number): DrawingLayo
     labels,
     bounds: getBounds([...getBoundsRing(drawing.bounds), ...annotationPoints]),
   };
+}
+
+/** The text of every dimension and label. */
+export function listTexts({
+  dimensions,
+  labels,
+}: AnnotationLayout): (PlacedText & { target?: AnnotationTarget })[] {
+  return [
+    ...dimensions.map(({ text, dimension }) => ({ ...text, target: dimension.target })),
+    ...labels.map(({ text, label }) => ({ ...text, target: label.target })),
+  ];
 }

@@ -37,8 +37,11 @@ export function createOccupancy(cellSizeMm: number): Occupancy {
 
   return {
     addShape: (shape) => {
-      for (const key of listCellKeys(shape))
-        shapesByCell.set(key, [...(shapesByCell.get(key) ?? []), shape]);
+      for (const key of listCellKeys(shape)) {
+        const shapes = shapesByCell.get(key);
+        if (shapes) shapes.push(shape);
+        else shapesByCell.set(key, [shape]);
+      }
     },
     isFree: (shape) =>
       listCellKeys(shape).every((key) =>

@@ -68,9 +68,9 @@ export function* generateDimensionPlacements(
   dimension: Dimension,
   fontSizeMm: number,
 ): Generator<PlacedDimension> {
-  const { start, end, normal, text } = dimension;
+  const { start, end, normal, text, maxFontSizeMm = Infinity } = dimension;
   const lengthMm = getDimensionLengthMm(dimension);
-  if (lengthMm < MIN_LENGTH_EM * fontSizeMm) return;
+  if (lengthMm < MIN_LENGTH_EM * fontSizeMm || fontSizeMm > maxFontSizeMm) return;
   const halfWidthMm = (getTextWidthEm(text) * fontSizeMm) / 2;
   const slackMm = lengthMm / 2 - halfWidthMm - TICK_HALF_WIDTH_EM * fontSizeMm;
   const isInline = slackMm > 0;

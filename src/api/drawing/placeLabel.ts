@@ -1,6 +1,6 @@
 import { getDirection, movePoint, type Point } from '../geometry/point';
 import type { Segment } from '../geometry/segment';
-import { RIGHT } from './dimensions';
+import { DOWN, RIGHT } from './dimensions';
 import type { Label } from './drawing';
 import { getTextWidthEm, placeText, TEXT_HEIGHT_EM, type PlacedText } from './placedText';
 
@@ -31,8 +31,12 @@ function* generateLeaderPlacements(
   standoffMm: number,
   fontSizeMm: number,
 ): Generator<PlacedLabel> {
+  const { preferredSide } = label;
+  const sides = preferredSide
+    ? [{ x: Math.round(preferredSide.x), y: Math.round(preferredSide.y) }, ...LEADER_SIDES]
+    : LEADER_SIDES;
   for (const lengthEm of LEADER_LENGTHS_EM) {
-    for (const side of LEADER_SIDES) {
+    for (const side of sides) {
       const direction = getDirection({ x: 0, y: 0 }, side);
       const start = movePoint(label.anchor, direction, standoffMm);
       const end = movePoint(start, direction, lengthEm * fontSizeMm);
@@ -59,8 +63,10 @@ export function* generateLabelPlacements(label: Label, fontSizeMm: number): Gene
     yield* generateLeaderPlacements(label, standoffMm, fontSizeMm);
     return;
   }
+  // Text that follows no member clears an obstacle soonest by moving up or down.
+  const slideDirection = label.direction ?? DOWN;
   for (const fraction of SLIDE_FRACTIONS) {
-    const center = movePoint(anchor, direction, fraction * maxSlideMm);
+    const center = movePoint(anchor, slideDirection, fraction * maxSlideMm);
     yield { label, strokes: [], text: placeText(text, center, direction, fontSizeMm) };
   }
 }

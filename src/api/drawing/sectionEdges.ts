@@ -39,3 +39,12 @@ export function findNearestEdge<Edge extends Segment>(
   const edge = findMinBy(edges, (candidate) => getDistanceToSegment(point, candidate));
   return edge && getDistanceToSegment(point, edge) <= maxDistanceMm ? edge : null;
 }
+
+export function findEdge(
+  edges: readonly SectionEdge[],
+  reference: { sectionId: string; edgeId: string },
+): SectionEdge | undefined {
+  return edges.find(
+    ({ sectionId, id }) => sectionId === reference.sectionId && id === reference.edgeId,
+  );
+}

@@ -62,6 +62,7 @@ export function createStairLabel(stair: StairLayout, t: Translator): Label {
     text: t('drawing.risers', { count: stair.riserCount }),
     anchor: getMidpoint(getCrossLine(stair, stair.totalRunMm / 2)),
     standoffMm: stair.widthMm / 2,
+    preferredSide: getDirection(stair.opening.end, stair.opening.start),
     maxWidthMm: MAX_LABEL_WIDTH_MM,
   };
 }

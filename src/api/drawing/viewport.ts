@@ -44,3 +44,8 @@ export function centerBounds(
   const center = { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
   return createViewport(center, { x: size.width / 2, y: size.height / 2 }, scale);
 }
+
+/** Shows the drawing as if it were moved by `shift`, in millimeters. */
+export function shiftViewport(viewport: Viewport, shift: Point): Viewport {
+  return { ...getScreenPoint(viewport, shift), scale: viewport.scale };
+}

@@ -5,6 +5,7 @@ import type { Services } from '../services';
 import { filePicker } from './filePicker';
 import { files } from './files';
 import { glSnapshot } from './glSnapshot';
+import { haptics } from './haptics';
 import { getDeviceLocale } from './locale';
 import { share } from './share';
 
@@ -15,6 +16,7 @@ export const expoServices: Omit<Services, 'secureStorage' | 'subscription'> = {
   filePicker,
   share,
   glSnapshot,
+  haptics,
   clock: { getDate: () => new Date() },
   ids: { createId: randomUUID },
   locale: getDeviceLocale(),

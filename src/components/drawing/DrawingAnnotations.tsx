@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native-svg';
 
-import type { AnnotationLayout } from '../../api/drawing/layout';
+import { listTexts, type AnnotationLayout } from '../../api/drawing/layout';
 import { BASELINE_OFFSET_EM } from '../../api/drawing/placedText';
 import { getPolygonsPath, getSegmentsPath } from '../../api/drawing/svgPath';
 import { getScreenPoint, type Viewport } from '../../api/drawing/viewport';
@@ -33,10 +33,10 @@ export function DrawingAnnotations({
   const colors = useColors();
   const fontSize = useDrawingFontSize();
   const strokes = [...layout.dimensions, ...layout.labels].flatMap((placed) => placed.strokes);
-  const texts = [
-    ...layout.dimensions.map(({ text, dimension }) => ({ ...text, target: dimension.target })),
-    ...layout.labels.map(({ text, label }) => ({ ...text, target: label.target })),
-  ].map((text) => ({ ...text, isButton: isEditable && text.target !== undefined }));
+  const texts = listTexts(layout).map((text) => ({
+    ...text,
+    isButton: isEditable && text.target !== undefined,
+  }));
   const getMaskPath = (isButton: boolean): string =>
     getPolygonsPath(texts.filter((text) => text.isButton === isButton).map(({ box }) => box));
   return (

@@ -20,7 +20,7 @@ export const ROLE_STYLES: Record<DrawingRole, ShapeStyle> = {
   outline: { stroke: 'accent', strokeWidth: 1.5 },
   stair: { fill: 'accentSoft', stroke: 'accent', strokeWidth: 0.75 },
   concrete: { fill: 'surfaceMuted', stroke: 'outline', strokeWidth: 0.75 },
-  guard: { fill: 'surface', stroke: 'textSecondary', strokeWidth: 0.6 },
+  guard: { fill: 'border', stroke: 'textSecondary', strokeWidth: 0.6 },
   guard_post: { fill: 'text' },
   footing: { fill: 'surfaceMuted', stroke: 'textSecondary', strokeWidth: 0.75, dashes: [3, 2] },
   post: { fill: 'textSecondary', stroke: 'text', strokeWidth: 0.75 },

@@ -7,6 +7,8 @@ import { useProject } from '../../hooks/useProject';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { ScreenHeader } from '../common/ScreenHeader';
+import { HelpButton } from '../help/HelpButton';
+import type { EditorTabName } from './routes';
 
 function RunningTotal(): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +30,7 @@ function RunningTotal(): ReactElement {
   );
 }
 
-export function EditorHeader(): ReactElement {
+export function EditorHeader({ tab }: { tab: EditorTabName }): ReactElement {
   const { t } = useTranslation();
   const { project, canUndo, canRedo, undo, redo } = useProject();
   return (
@@ -37,6 +39,7 @@ export function EditorHeader(): ReactElement {
         <>
           <IconButton icon="undo" label={t('editor.undo')} isDisabled={!canUndo} onPress={undo} />
           <IconButton icon="redo" label={t('editor.redo')} isDisabled={!canRedo} onPress={redo} />
+          <HelpButton tab={tab} />
         </>
       }
     >

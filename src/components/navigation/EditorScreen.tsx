@@ -32,9 +32,9 @@ export function EditorScreen({
           screenOptions={{ headerShown: false }}
           tabBar={(props) => <EditorTabBar {...props} />}
           screenLayout={({ children }) => <EditorTabLayout>{children}</EditorTabLayout>}
-          layout={({ children, navigation }) => (
+          layout={({ children, navigation, state }) => (
             <SafeAreaView edges={['left', 'right']} style={styles.editor}>
-              <EditorHeader />
+              <EditorHeader tab={EDITOR_TABS[state.index].name} />
               <FailedCheckBanner onOpenTab={(name, params) => navigation.navigate(name, params)} />
               {children}
             </SafeAreaView>

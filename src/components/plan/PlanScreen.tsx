@@ -1,35 +1,61 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { formatArea } from '../../api/units/formatArea';
-import { useDeckModel } from '../../hooks/useDeckModel';
+import type { DrawingViewName } from '../../api/drawing/views';
+import { usePremiumGate } from '../../hooks/usePremiumGate';
 import { useProject } from '../../hooks/useProject';
-import { Card } from '../common/Card';
-import { FormScreen } from '../common/FormScreen';
-import { PlanThumbnail } from '../common/PlanThumbnail';
-import { ValueRow } from '../common/ValueRow';
+import { KeyboardSafeScrollView } from '../common/KeyboardSafeScrollView';
+import { MAX_CONTENT_WIDTH, SPACING, useColors } from '../common/theme';
 import { ShapeForm } from '../shapes/ShapeForm';
+import { DrawTool } from './DrawTool';
+import { EdgeLengthsCard } from './EdgeLengthsCard';
+import { PlanActions, type PlanTool } from './PlanActions';
+import { ResizeCanvas } from './ResizeCanvas';
+import { VertexTool } from './VertexTool';
+import { ViewSwitcher } from './ViewSwitcher';
 
-const DRAWING_HEIGHT_RATIO = 0.27;
+/** Of the window's height. The top of the form stays in sight below the canvas, to scroll by. */
+const CANVAS_HEIGHT_RATIO = 0.5;
 
 export function PlanScreen(): ReactElement {
-  const { t } = useTranslation();
   const { project } = useProject();
+  const { isLocked } = usePremiumGate();
   const { height } = useWindowDimensions();
-  const shape = t(`shapes.types.${project.shape.type}`);
-  const area = formatArea(useDeckModel().areaMm2, project.units);
+  const { border } = useColors();
+  const [view, setView] = useState<DrawingViewName>('deck');
+  const [requestedTool, setRequestedTool] = useState<PlanTool | null>(null);
+  const tool = isLocked ? null : requestedTool;
+
+  function closeTool(): void {
+    setRequestedTool(null);
+  }
+
+  if (tool?.name === 'vertices') return <VertexTool onClose={closeTool} />;
+  // Undo can remove the level that is being redrawn.
+  if (tool && project.sections.some(({ id }) => id === tool.sectionId))
+    return <DrawTool sectionId={tool.sectionId} onClose={closeTool} />;
   return (
-    <FormScreen>
-      <Card>
-        <PlanThumbnail
-          sections={project.sections}
-          height={height * DRAWING_HEIGHT_RATIO}
-          label={t('shapes.planSummary', { shape, area })}
-        />
-        <ValueRow label={shape} value={area} />
-      </Card>
-      <ShapeForm />
-    </FormScreen>
+    <KeyboardSafeScrollView>
+      <View style={[styles.drawing, { borderColor: border }]}>
+        <ViewSwitcher view={view} onChange={setView} />
+        <ResizeCanvas key={view} view={view} height={Math.round(height * CANVAS_HEIGHT_RATIO)} />
+        <PlanActions onOpenTool={setRequestedTool} />
+      </View>
+      <View style={styles.form}>
+        {project.shape.type === 'freehand' && <EdgeLengthsCard />}
+        <ShapeForm />
+      </View>
+    </KeyboardSafeScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  drawing: { borderBottomWidth: 1 },
+  form: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    gap: SPACING.lg,
+    padding: SPACING.lg,
+  },
+});

@@ -1,1 +1,147 @@
-export const tour = {};
+export const tour = {
+  help: 'Help',
+  title: 'Tour: {{tab}}',
+  step: 'Step {{number}} of {{total}}',
+  previous: 'Previous',
+  next: 'Next',
+  steps: {
+    Plan: {
+      resize: {
+        title: 'Drag an edge',
+        text: 'Drag a round handle to resize the deck. Zoom in for smaller steps.',
+      },
+      type: {
+        title: 'Type an exact size',
+        text: 'Tap a green dimension to type it, or use the fields below the drawing.',
+      },
+      zoom: {
+        title: 'Pan and zoom',
+        text: 'Two fingers move and zoom the drawing, and never change the deck. The corner button zooms to fit.',
+      },
+      views: {
+        title: 'Switch views',
+        text: 'The top bar shows the deck plan, the framing plan, and the front and side elevations.',
+      },
+      draw: {
+        title: 'Draw any outline',
+        text: 'With Premium, tap each corner, or type each edge. Tap the first corner to close the shape, then confirm.',
+      },
+      corners: {
+        title: 'Edit corners',
+        text: 'With Premium, move, add and delete corners on any shape, and mark the edges that are against the house.',
+      },
+    },
+    Structure: {
+      plan: {
+        title: 'Read the framing plan',
+        text: 'It shows every joist, beam, post and footing. Red pieces fail a check.',
+      },
+      inputs: {
+        title: 'Size the frame',
+        text: 'Set the height, attachment, joists, beams, load and footings. The plan and the total follow.',
+      },
+      checks: {
+        title: 'Review the checks',
+        text: 'Each check compares your deck with what the code allows, and names its section.',
+      },
+      fixes: {
+        title: 'Fix what fails',
+        text: 'A check that fails offers fixes with their prices. Tap one to apply it.',
+      },
+      posts: {
+        title: 'Locate the posts',
+        text: 'The list gives the position and load of each footing, numbered as on the plan.',
+      },
+    },
+    Stairs: {
+      add: {
+        title: 'Pick an edge',
+        text: 'Tap an edge on the plan to add a stair there or to change its railing.',
+      },
+      size: {
+        title: 'Size the stair',
+        text: 'Set its position, width and tread. The risers and the stringer length follow the deck’s height.',
+      },
+      marks: {
+        title: 'Use the tape marks',
+        text: 'Hook your tape once and mark each step or baluster, so that no error builds up.',
+      },
+      guards: {
+        title: 'Set the railings',
+        text: 'Choose their height and baluster gap. Automatic puts a railing wherever the drop requires one.',
+      },
+    },
+    Viewer: {
+      orbit: {
+        title: 'Look around',
+        text: 'Drag with one finger to turn the deck. Use two fingers to move it, and pinch to zoom.',
+      },
+      layers: {
+        title: 'Show or hide layers',
+        text: 'The top bar turns framing, deck boards, railings, posts and footings on and off.',
+      },
+      views: {
+        title: 'Jump to a view',
+        text: 'The bottom bar has five views. Understructure shows the frame from below.',
+      },
+      pieces: {
+        title: 'Tap any piece',
+        text: 'See its part mark, size and cut length. Red pieces fail a check.',
+      },
+      camera: {
+        title: 'Camera tools',
+        text: 'With Premium, zoom to fit, lock the rotation to one axis, or share a screenshot.',
+      },
+    },
+    Materials: {
+      purchase: {
+        title: 'See what to buy',
+        text: 'The purchase list gives lumber in stock lengths, with hardware, fasteners and concrete.',
+      },
+      cuts: {
+        title: 'Cut from the list',
+        text: 'The cut list groups the pieces by type. Each part mark matches the framing plan and the 3D view.',
+      },
+      diagrams: {
+        title: 'Follow the diagrams',
+        text: 'Each diagram shows which pieces to cut from one board, and what is left over.',
+      },
+    },
+    Cost: {
+      total: {
+        title: 'Read the total',
+        text: 'It adds materials, labor, tax and your margin, and follows every change to the deck.',
+      },
+      rates: {
+        title: 'Set labor and margin',
+        text: 'Labor is a rate by area. The margin is a percentage added to your cost.',
+      },
+      prices: {
+        title: 'Enter your prices',
+        text: 'Open a category and replace the starting prices with those of your own yard.',
+      },
+      extras: {
+        title: 'Add other costs',
+        text: 'Add a line for a permit, demolition, delivery or anything else that the job needs.',
+      },
+    },
+    Export: {
+      document: {
+        title: 'Choose a document',
+        text: 'Make a client quote, a permit set, a job-site pack or a cost breakdown.',
+      },
+      options: {
+        title: 'Set it up for printing',
+        text: 'Pick the paper and the language. Ink-saving prints black lines with no fills.',
+      },
+      cad: {
+        title: 'Export for other programs',
+        text: 'DXF has the dimensioned drawings, OBJ and DAE the 3D model, and CSV the lists.',
+      },
+      share: {
+        title: 'Share the file',
+        text: 'It is made on your phone, with no signal needed. Then send it, save it or print it.',
+      },
+    },
+  },
+};
