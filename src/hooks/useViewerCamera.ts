@@ -1,26 +1,26 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import type { Size } from '../api/drawing/viewport';
 import type { SceneContent } from '../api/mesh/buildSceneContent';
-import type { CameraPose, ViewSize } from '../api/mesh/camera/cameraPose';
+import type { CameraPose } from '../api/mesh/camera/cameraPose';
 import { createCameraStore, type CameraStore } from '../api/mesh/camera/cameraStore';
 import { fitCamera } from '../api/mesh/camera/fitCamera';
 import { fitPreset } from '../api/mesh/camera/fitPreset';
 import { getPresetDirection, type ViewPresetId } from '../api/mesh/camera/viewPresets';
 import type { MeshSolid } from '../api/mesh/mesh';
+import { useLayoutSize, type LayoutSize } from './useLayoutSize';
 
-interface ViewerCamera {
+interface ViewerCamera extends LayoutSize {
   cameraStore: CameraStore;
-  size: ViewSize;
   /** False until the first layout gives `size` its real value. */
   isMeasured: boolean;
-  resizeView: (size: ViewSize) => void;
   showPreset: (presetId: ViewPresetId) => void;
   /** Fits the visible solids, from the current direction. */
   zoomToFit: () => void;
 }
 
-const UNMEASURED_SIZE: ViewSize = { width: 1, height: 1 };
+const UNMEASURED_SIZE: Size = { width: 1, height: 1 };
 
 /** The camera returns to `presetId` when the deck or the size of the view changes. */
 export function useViewerCamera(
@@ -29,7 +29,7 @@ export function useViewerCamera(
   presetId: ViewPresetId,
 ): ViewerCamera {
   const isMotionReduced = useReducedMotion();
-  const [size, setSize] = useState(UNMEASURED_SIZE);
+  const { size, onLayout } = useLayoutSize(UNMEASURED_SIZE);
   const [cameraStore] = useState(() =>
     createCameraStore(
       fitCamera(getPresetDirection(presetId, content), [content.deckMesh.boundsMm], size),
@@ -53,11 +53,7 @@ export function useViewerCamera(
     cameraStore,
     size,
     isMeasured: size !== UNMEASURED_SIZE,
-    resizeView: ({ width, height }) => {
-      // A hidden tab can be laid out with no size.
-      if (width > 0 && height > 0 && (width !== size.width || height !== size.height))
-        setSize({ width, height });
-    },
+    onLayout,
     showPreset: (newPresetId) => showPose(fitPreset(newPresetId, content, size)),
     zoomToFit: () => {
       const boxes = visibleSolids.map(({ boundsMm }) => boundsMm);

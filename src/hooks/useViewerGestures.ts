@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
+import type { Size } from '../api/drawing/viewport';
 import type { Point } from '../api/geometry/point';
 import { getBoxRadius } from '../api/mesh/box';
 import {
@@ -10,14 +11,14 @@ import {
   zoomCamera,
   type OrbitMode,
 } from '../api/mesh/camera/cameraMoves';
-import { getScreenRay, type ViewSize } from '../api/mesh/camera/cameraPose';
+import { getScreenRay } from '../api/mesh/camera/cameraPose';
 import type { CameraStore } from '../api/mesh/camera/cameraStore';
 import type { Mesh, MeshSolid } from '../api/mesh/mesh';
 import { pickSolid, type SolidHit } from '../api/mesh/pickSolid';
 
 interface ViewerGestureOptions {
   cameraStore: CameraStore;
-  size: ViewSize;
+  size: Size;
   mesh: Mesh;
   visibleSolids: readonly MeshSolid[];
   orbitMode: OrbitMode;
@@ -33,8 +34,9 @@ function createViewerGesture(options: ViewerGestureOptions): ComposedGesture {
   const { cameraStore, size, mesh, visibleSolids, orbitMode, onTapSolid } = options;
   const { moveCamera } = cameraStore.getState();
   const deckRadiusMm = getBoxRadius(mesh.boundsMm);
-  /** Stays true until the next touch starts, so that lifting one of two fingers neither orbits nor taps. */
-  let isMultiTouch = false;
+  // The flag stays set until the next touch starts, so lifting one of two fingers neither orbits nor
+  // taps. It is in an object because the worklets Babel plugin copies each captured variable.
+  const touch = { isMultiTouch: false };
 
   function pickPoint(screenPoint: Point): SolidHit | null {
     return pickSolid(
@@ -50,11 +52,13 @@ function createViewerGesture(options: ViewerGestureOptions): ComposedGesture {
     .minDistance(MAX_TAP_DISTANCE)
     .averageTouches(true)
     .onTouchesDown(({ numberOfTouches }) => {
-      isMultiTouch = numberOfTouches > 1;
+      touch.isMultiTouch = numberOfTouches > 1;
     })
     .onChange(({ changeX: x, changeY: y }) =>
       moveCamera((pose) =>
-        isMultiTouch ? panCamera(pose, size, { x, y }) : orbitCamera(pose, { x, y }, orbitMode),
+        touch.isMultiTouch
+          ? panCamera(pose, size, { x, y })
+          : orbitCamera(pose, { x, y }, orbitMode),
       ),
     );
 
@@ -74,7 +78,7 @@ function createViewerGesture(options: ViewerGestureOptions): ComposedGesture {
     .runOnJS(true)
     .maxDistance(MAX_TAP_DISTANCE)
     .onEnd((point, isSuccessful) => {
-      if (isSuccessful && !isMultiTouch) onTapSolid(pickPoint(point)?.solid ?? null);
+      if (isSuccessful && !touch.isMultiTouch) onTapSolid(pickPoint(point)?.solid ?? null);
     });
 
   return Gesture.Simultaneous(drag, pinch, tap);

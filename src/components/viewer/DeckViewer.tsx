@@ -91,7 +91,7 @@ export function DeckViewer(): ReactElement {
             aria-label={summary}
             collapsable={false}
             style={styles.fill}
-            onLayout={({ nativeEvent }) => camera.resizeView(nativeEvent.layout)}
+            onLayout={camera.onLayout}
           >
             {/* A hidden tab holds no GL context, and a context's size is fixed when it is created. */}
             {isFocused && camera.isMeasured && (

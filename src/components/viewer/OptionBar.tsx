@@ -19,16 +19,17 @@ interface OptionBarProps {
   options: readonly BarOption[];
 }
 
-/** Five labels fit a 360 pt screen up to this scale. */
-const MAX_LABEL_SCALE = 1.1;
-
 export function OptionBar({ label, optionRole, options }: OptionBarProps): ReactElement {
   const colors = useColors();
   return (
     <View
       role={optionRole === 'radio' ? 'radiogroup' : 'toolbar'}
       aria-label={label}
-      style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.border }]}
+      style={[
+        styles.bar,
+        optionRole === 'switch' && styles.switches,
+        { backgroundColor: colors.surface, borderColor: colors.border },
+      ]}
     >
       {options.map((option) => {
         const color = option.isChecked ? 'primary' : 'textSecondary';
@@ -42,7 +43,7 @@ export function OptionBar({ label, optionRole, options }: OptionBarProps): React
             style={[styles.option, option.isChecked && { backgroundColor: colors.primarySoft }]}
           >
             <Icon name={option.icon} color={color} size={20} />
-            <AppText variant="caption" color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+            <AppText variant="caption" color={color}>
               {option.label}
             </AppText>
           </Touchable>
@@ -55,7 +56,7 @@ export function OptionBar({ label, optionRole, options }: OptionBarProps): React
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
-    gap: SPACING.xs,
+
     padding: SPACING.xs,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderBottomWidth: StyleSheet.hairlineWidth,
@@ -63,6 +64,7 @@ const styles = StyleSheet.create({
     marginVertical: -StyleSheet.hairlineWidth,
     zIndex: 1,
   },
+  switches: { gap: SPACING.xs },
   option: {
     flexGrow: 1,
     minWidth: TOUCH_TARGET_SIZE,

@@ -1,3 +1,4 @@
+import type { Size } from '../../drawing/viewport';
 import type { Point } from '../../geometry/point';
 import { clampToRange, type Range } from '../../units/range';
 import {
@@ -13,7 +14,6 @@ import {
   PERSPECTIVE_FIELD_OF_VIEW_DEG,
   unprojectPoint,
   type CameraPose,
-  type ViewSize,
 } from './cameraPose';
 
 /** Which angle an orbit may change: both, only the azimuth, or only the elevation. */
@@ -41,7 +41,7 @@ export function orbitCamera(pose: CameraPose, drag: Point, mode: OrbitMode): Cam
   };
 }
 
-export function panCamera(pose: CameraPose, size: ViewSize, drag: Point): CameraPose {
+export function panCamera(pose: CameraPose, size: Size, drag: Point): CameraPose {
   const newCenter = { x: size.width / 2 - drag.x, y: size.height / 2 - drag.y };
   return { ...pose, targetMm: unprojectPoint(pose, size, newCenter) };
 }
@@ -49,7 +49,7 @@ export function panCamera(pose: CameraPose, size: ViewSize, drag: Point): Camera
 /** Magnifies by `scale`, keeping what is at `focalPoint` in the same screen position. */
 export function zoomCamera(
   pose: CameraPose,
-  size: ViewSize,
+  size: Size,
   { scale, focalPoint }: { scale: number; focalPoint: Point },
   deckRadiusMm: number,
 ): CameraPose {

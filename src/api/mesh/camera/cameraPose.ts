@@ -1,3 +1,4 @@
+import type { Size } from '../../drawing/viewport';
 import { DEGREES_PER_RADIAN } from '../../geometry/angle';
 import type { Point } from '../../geometry/point';
 import type { Range } from '../../units/range';
@@ -27,12 +28,6 @@ export interface CameraPose extends ViewDirection {
   targetMm: Vector3;
   /** The height of what is in view at the target's distance. */
   viewHeightMm: number;
-}
-
-/** In screen points, like every screen position here; y runs down from the top left corner. */
-export interface ViewSize {
-  width: number;
-  height: number;
 }
 
 export interface CameraAxes {
@@ -86,7 +81,7 @@ export function getDepthRangeMm(pose: CameraPose, boundsMm: Box): Range {
 }
 
 /** The point at the target's distance that appears at `screenPoint`. */
-export function unprojectPoint(pose: CameraPose, size: ViewSize, screenPoint: Point): Vector3 {
+export function unprojectPoint(pose: CameraPose, size: Size, screenPoint: Point): Vector3 {
   const { right, up } = getCameraAxes(pose);
   const mmPerPoint = pose.viewHeightMm / size.height;
   const rightMm = (screenPoint.x - size.width / 2) * mmPerPoint;
@@ -95,7 +90,7 @@ export function unprojectPoint(pose: CameraPose, size: ViewSize, screenPoint: Po
 }
 
 /** Starts at the closest near plane, so that it misses what is too close to be drawn. */
-export function getScreenRay(pose: CameraPose, size: ViewSize, screenPoint: Point): Ray {
+export function getScreenRay(pose: CameraPose, size: Size, screenPoint: Point): Ray {
   const eyeMm = getEyePosition(pose);
   const offsetMm = subtractVectors(unprojectPoint(pose, size, screenPoint), eyeMm);
   return {

@@ -1,3 +1,4 @@
+import type { Size } from '../../drawing/viewport';
 import { getMaxProjection, type Box } from '../box';
 import { addScaledVector, scaleVector, type Vector3 } from '../vector3';
 import {
@@ -5,22 +6,27 @@ import {
   getHeightPerDistance,
   type CameraPose,
   type ViewDirection,
-  type ViewSize,
 } from './cameraPose';
 
 const WIDTH_FILL_FRACTION = 0.92;
-/** Leaves room for the controls that float over the top and bottom of the view. */
-const HEIGHT_FILL_FRACTION = 0.74;
+/** In points. The camera toolbar floats over the top of the view. */
+const TOP_MARGIN = 66;
+const BOTTOM_MARGIN = 18;
+const MIN_HEIGHT_FILL_FRACTION = 0.5;
 
 function getExtentMm(boxes: readonly Box[], direction: Vector3): number {
   return boxes.reduce((maxMm, box) => Math.max(maxMm, getMaxProjection(box, direction)), -Infinity);
 }
 
-/** The closest pose that shows all of `boxes`, centered. `boxes` must not be empty. */
+/**
+ * The closest pose that shows all of `boxes`, which must not be empty. They are centered, and then
+ * lowered into any spare room by at most `maxDropFraction` of the view's height.
+ */
 export function fitCamera(
   direction: ViewDirection,
   boxes: readonly Box[],
-  size: ViewSize,
+  size: Size,
+  maxDropFraction = 0,
 ): CameraPose {
   const { right, up, backward } = getCameraAxes(direction);
   const heightPerDistance = getHeightPerDistance(direction);
@@ -40,13 +46,26 @@ export function fitCamera(
     right,
     heightPerDistance * (size.width / size.height) * WIDTH_FILL_FRACTION,
   );
-  const vertical = fitAxis(up, heightPerDistance * HEIGHT_FILL_FRACTION);
+  const heightFillFraction = Math.max(
+    1 - (TOP_MARGIN + BOTTOM_MARGIN) / size.height,
+    MIN_HEIGHT_FILL_FRACTION,
+  );
+  const vertical = fitAxis(up, heightPerDistance * heightFillFraction);
   const depthMm =
     (getExtentMm(boxes, backward) - getExtentMm(boxes, scaleVector(backward, -1))) / 2;
-  const centerMm = addScaledVector(scaleVector(right, horizontal.centerMm), up, vertical.centerMm);
+  const eyeMm = Math.max(horizontal.eyeMm, vertical.eyeMm);
+  const viewHeightMm = (eyeMm - depthMm) * heightPerDistance;
+  const spareHeightMm = (eyeMm - vertical.eyeMm) * heightPerDistance * heightFillFraction;
+  const marginOffsetMm = ((TOP_MARGIN - BOTTOM_MARGIN) / 2) * (viewHeightMm / size.height);
+  const dropMm = marginOffsetMm + Math.min(spareHeightMm / 2, viewHeightMm * maxDropFraction);
+  const centerMm = addScaledVector(
+    scaleVector(right, horizontal.centerMm),
+    up,
+    vertical.centerMm + dropMm,
+  );
   return {
     ...direction,
     targetMm: addScaledVector(centerMm, backward, depthMm),
-    viewHeightMm: (Math.max(horizontal.eyeMm, vertical.eyeMm) - depthMm) * heightPerDistance,
+    viewHeightMm,
   };
 }

@@ -1,4 +1,4 @@
-import { findMaxBy } from '../../collections';
+import { findMaxBy, findMinBy } from '../../collections';
 import { DEGREES_PER_RADIAN } from '../../geometry/angle';
 import { getDirection, getDotProduct, getNormal } from '../../geometry/point';
 import type { Segment } from '../../geometry/segment';
@@ -21,7 +21,7 @@ export interface ViewFeatures {
   stairOpenings: readonly Segment[];
 }
 
-const FLAT_VIEW = { fieldOfViewDeg: 1, hiddenLayers: [], isContextVisible: true };
+const FLAT_VIEW = { fieldOfViewDeg: 2, hiddenLayers: [], isContextVisible: true };
 const CORNER_VIEW = {
   azimuthsDeg: [38, -38, 142, -142],
   fieldOfViewDeg: PERSPECTIVE_FIELD_OF_VIEW_DEG,
@@ -34,7 +34,7 @@ export const VIEW_PRESETS: Record<ViewPresetId, ViewPreset> = {
   side: { ...FLAT_VIEW, azimuthsDeg: [90, -90], elevationDeg: 0 },
   understructure: {
     ...CORNER_VIEW,
-    elevationDeg: -36,
+    elevationDeg: -42,
     hiddenLayers: ['guards'],
     isContextVisible: false,
   },
@@ -54,7 +54,10 @@ function countNearEdges(edges: readonly Segment[], azimuthDeg: number): number {
   ).length;
 }
 
-/** Looks from the side where the house is behind the deck and the stairs are in front of it. */
+/**
+ * Looks from the side where the house is behind the deck and the stairs are in front of it. From
+ * below it looks from the opposite side, where no landing pad hides the frame.
+ */
 export function getPresetDirection(
   presetId: ViewPresetId,
   { houseWalls, stairOpenings }: ViewFeatures,
@@ -63,8 +66,9 @@ export function getPresetDirection(
   const scoreAzimuth = (azimuthDeg: number): number =>
     countNearEdges(stairOpenings, azimuthDeg) -
     WALL_WEIGHT * countNearEdges(houseWalls, azimuthDeg);
+  const findBestBy = elevationDeg < 0 ? findMinBy : findMaxBy;
   return {
-    azimuthDeg: findMaxBy(azimuthsDeg, scoreAzimuth) ?? azimuthsDeg[0],
+    azimuthDeg: findBestBy(azimuthsDeg, scoreAzimuth) ?? azimuthsDeg[0],
     elevationDeg,
     fieldOfViewDeg,
   };

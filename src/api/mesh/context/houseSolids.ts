@@ -13,8 +13,12 @@ const FASCIA_HEIGHT_MM = 140;
 const ROOF_SLOPE = 6 / 12;
 const RIDGE_WIDTH_MM = 40;
 
-function createHipRoofShape({ axes, bounds }: HouseWing, bottomMm: number): SolidShape {
-  const eaves = expandBounds(bounds, EAVE_OVERHANG_MM);
+function createHipRoofShape(
+  { axes, bounds }: HouseWing,
+  bottomMm: number,
+  overhangMm: number,
+): SolidShape {
+  const eaves = expandBounds(bounds, overhangMm);
   const runMm = (Math.min(eaves.maxX - eaves.minX, eaves.maxY - eaves.minY) - RIDGE_WIDTH_MM) / 2;
   return createUprightShape(
     getPlanRectangle(axes, eaves),
@@ -52,8 +56,14 @@ export function defineHouseSolids(
         shape: createUprightShape(footprint, foundationTopMm, wallTopMm),
       },
       ...defineOpenings(wing, wing === doorWing),
+      // Shows from above, where the roof layer is hidden because its eaves would cover the ledger.
+      { layer: 'house', material: 'shingles', shape: createHipRoofShape(wing, wallTopMm, 0) },
       { layer: 'roof', material: 'trim', shape: createUprightShape(eaves, wallTopMm, fasciaTopMm) },
-      { layer: 'roof', material: 'shingles', shape: createHipRoofShape(wing, fasciaTopMm) },
+      {
+        layer: 'roof',
+        material: 'shingles',
+        shape: createHipRoofShape(wing, fasciaTopMm, EAVE_OVERHANG_MM),
+      },
     ];
   });
 }

@@ -23,7 +23,7 @@ import type { DeckPart, MeshSolid } from '../../../api/mesh/mesh';
 import { getVertexFinishes } from '../../../api/mesh/vertexFinishes';
 import { createLayerGeometries } from './createLayerGeometries';
 import { createMaterial } from './createMaterial';
-import { attachFillLight, createSkyLight, createSun } from './lights';
+import { attachFillLight, createSkyLight, createSun, getFillIntensity } from './lights';
 import { DECK_SHADER, GROUND_SHADER, HOUSE_SHADER, SOIL_SHADER } from './shaders';
 
 export interface SceneAppearance {
@@ -69,6 +69,8 @@ const CONTEXT_STYLES: Record<ContextLayer, ContextStyle> = {
   house: HOUSE_STYLE,
   roof: HOUSE_STYLE,
 };
+/** Little light gets between the joists, and the contrast sets them off from below. */
+const BOARD_UNDERSIDE_SHADE = 0.7;
 const NO_SOLID_ID = -1;
 
 function positionCamera(
@@ -91,14 +93,16 @@ export function createDeckScene(content: SceneContent): DeckScene {
   const isFailed = (part: DeckPart): boolean => getFailedCodes(content, part).length > 0;
   const selectedSolidId = { value: NO_SOLID_ID };
 
-  const deckMaterial = createMaterial(DECK_SHADER, {}, { selectedSolidId });
   const deckObjects = createLayerGeometries(deckMesh, getVertexFinishes(deckMesh, isFailed)).map(
-    ({ layer, geometry }) =>
-      Object.assign(new Mesh(geometry, deckMaterial), {
+    ({ layer, geometry }) => {
+      const undersideShade = { value: layer === 'boards' ? BOARD_UNDERSIDE_SHADE : 0 };
+      const material = createMaterial(DECK_SHADER, {}, { selectedSolidId, undersideShade });
+      return Object.assign(new Mesh(geometry, material), {
         name: layer,
         castShadow: true,
         receiveShadow: true,
-      }),
+      });
+    },
   );
   const contextObjects = createLayerGeometries(
     contextMesh,
@@ -114,7 +118,7 @@ export function createDeckScene(content: SceneContent): DeckScene {
   });
 
   const camera = new PerspectiveCamera();
-  attachFillLight(camera);
+  const fillLight = attachFillLight(camera);
   const sun = createSun(deckMesh.boundsMm, getPresetDirection('isometric', content));
   sun.shadow.needsUpdate = true;
   const background = new Color();
@@ -147,6 +151,7 @@ export function createDeckScene(content: SceneContent): DeckScene {
       selectedSolidId.value = appearance.selectedSolid?.firstVertex ?? NO_SOLID_ID;
       showDeckLayers(appearance.visibleLayers);
       fadeContext(appearance, pose);
+      fillLight.intensity = getFillIntensity(pose);
       positionCamera(
         camera,
         pose,

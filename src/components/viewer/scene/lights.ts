@@ -3,10 +3,13 @@ import { DirectionalLight, HemisphereLight, type Camera } from 'three';
 import { getBoxCenter, getBoxRadius, type Box } from '../../../api/mesh/box';
 import { getCameraAxes, type ViewDirection } from '../../../api/mesh/camera/cameraPose';
 import { addScaledVector } from '../../../api/mesh/vector3';
+import { clampToRange } from '../../../api/units/range';
 
-const SKY = { color: '#F1F5FF', groundColor: '#CFC6B8', intensity: 1.55 };
-const SUN = { color: '#FFF5E4', intensity: 1.75, elevationDeg: 52, azimuthOffsetDeg: 68 };
-const FILL = { color: '#FFFFFF', intensity: 0.6, position: { x: -0.45, y: -0.1, z: 1 } };
+const SKY = { color: '#F1F5FF', groundColor: '#F4EEE6', intensity: 1.3 };
+const SUN = { color: '#FFF8EE', intensity: 2.25, elevationDeg: 52, azimuthOffsetDeg: 68 };
+const FILL = { color: '#FFFFFF', position: { x: -0.3, y: -0.55, z: 1 } };
+/** From below, the fill light is brighter, because the sun reaches nothing that is in view. */
+const FILL_INTENSITY = { min: 0.75, max: 2.1, perDegreeBelow: 0.045 };
 const SHADOW_MAP_SIZE = 2048;
 const SHADOW_BLUR_TEXELS = 3;
 const SHADOW_NORMAL_BIAS_TEXELS = 2;
@@ -44,8 +47,16 @@ export function createSun(deckBoundsMm: Box, view: ViewDirection): DirectionalLi
 }
 
 /** Lights whatever the camera faces, off center, so that faces differ in shade and from below. */
-export function attachFillLight(camera: Camera): void {
-  const light = new DirectionalLight(FILL.color, FILL.intensity);
+export function attachFillLight(camera: Camera): DirectionalLight {
+  const light = new DirectionalLight(FILL.color);
   light.position.copy(FILL.position);
   camera.add(light, light.target);
+  return light;
+}
+
+export function getFillIntensity({ elevationDeg }: ViewDirection): number {
+  return clampToRange(
+    FILL_INTENSITY.min - elevationDeg * FILL_INTENSITY.perDegreeBelow,
+    FILL_INTENSITY,
+  );
 }

@@ -2,6 +2,7 @@
 // Patterns are computed per pixel, and fade out where they are too fine for the screen to resolve.
 
 export const VERTEX_DECLARATIONS = /* glsl */ `
+  uniform float undersideShade;
   attribute vec4 faceCoordinatesMm;
   attribute vec4 finish;
   attribute float solidId;
@@ -15,6 +16,7 @@ export const VERTEX_STATEMENTS = /* glsl */ `
   vFaceMm = faceCoordinatesMm;
   vHeightMm = position.y;
   vFinish = vec4(pow(finish.rgb, vec3(2.2)), finish.a);
+  if (normal.y < -0.9) vFinish.rgb *= 1.0 - undersideShade;
   vSolidId = solidId;
 `;
 
