@@ -10,7 +10,6 @@ import { createTouchSender } from '../support/previewTouches';
 
 const PROJECT_OPTIONS = { presetId: 'backyard' };
 const { deckMesh } = buildTestScene(PROJECT_OPTIONS);
-const IDLE_FRAME_COUNT = 10;
 const DRAG_STEP_COUNT = 8;
 
 let browser;
@@ -33,16 +32,8 @@ async function openViewerTab(initScript) {
   await page.getByRole('tab', { name: '3D' }).tap();
 }
 
-/** Waits until rendering stops, and returns the GL calls since it was last called. */
 function takeGlCalls() {
-  return page.evaluate(async (frameCount) => {
-    let callCount;
-    do {
-      callCount = window.glCalls.length;
-      for (let index = 0; index < frameCount; index++) await new Promise(requestAnimationFrame);
-    } while (callCount !== window.glCalls.length);
-    return window.glCalls.splice(0);
-  }, IDLE_FRAME_COUNT);
+  return page.evaluate(() => window.takeGlCalls());
 }
 
 async function openViewer() {
@@ -98,25 +89,7 @@ async function measureScreenshot() {
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Share a screenshot' }).tap();
   const base64 = readFileSync(await (await download).path(), 'base64');
-  return page.evaluate(async (url) => {
-    const image = await createImageBitmap(await (await fetch(url)).blob());
-    const { width, height } = image;
-    const context = new OffscreenCanvas(width, height).getContext('2d');
-    context.drawImage(image, 0, 0);
-    const { data } = context.getImageData(0, 0, width, height);
-    let woodCount = 0;
-    let grassCount = 0;
-    for (let offset = 0; offset < data.length; offset += 4) {
-      const [red, green, blue] = data.subarray(offset, offset + 3);
-      if (red > green && red > blue + 30) woodCount++;
-      if (green > red + 5 && green > blue + 5) grassCount++;
-    }
-    return {
-      width,
-      woodFraction: woodCount / (width * height),
-      grassFraction: grassCount / (width * height),
-    };
-  }, `data:image/png;base64,${base64}`);
+  return page.evaluate((url) => window.measureImage(url), `data:image/png;base64,${base64}`);
 }
 
 test('with the deck boards off, Understructure draws only framing, posts and footings, from below', async () => {
