@@ -20,6 +20,7 @@ interface DragTool<Preview> {
 }
 
 interface DragStep<Preview> {
+  /** The drag is void once the project differs from this, as it does on undo with another finger. */
   project: Project;
   preview: Preview | null;
 }
@@ -35,32 +36,28 @@ export function useDragPreview<Preview>(tool: DragTool<Preview>): {
   // A quick tap is released before its first step renders.
   const latestStepRef = useRef(renderedStep);
 
-  /** A preview is void once the project changes under it, as it does on undo with another finger. */
-  function getCurrentPreview(step: DragStep<Preview> | null): Preview | null {
-    return step?.project === project ? step.preview : null;
-  }
-
-  function setPreview(preview: Preview | null): void {
-    latestStepRef.current = { project, preview };
-    setRenderedStep(latestStepRef.current);
+  function setStep(step: DragStep<Preview> | null): void {
+    latestStepRef.current = step;
+    setRenderedStep(step);
   }
 
   function handleDrag(drag: Drag): void {
-    const previous = getCurrentPreview(latestStepRef.current);
-    const preview = tool.getPreview(drag, previous);
-    if (preview === previous) return;
-    if (preview && tool.shouldTick(preview, previous)) haptics.playTick();
-    setPreview(preview);
+    const step = latestStepRef.current ?? { project, preview: null };
+    if (step.project !== project) return;
+    const preview = tool.getPreview(drag, step.preview);
+    if (preview === step.preview) return;
+    if (preview && tool.shouldTick(preview, step.preview)) haptics.playTick();
+    setStep({ project, preview });
   }
 
   function handleDrop(): void {
-    const preview = getCurrentPreview(latestStepRef.current);
-    setPreview(null);
-    if (preview) tool.commitPreview(preview);
+    const step = latestStepRef.current;
+    setStep(null);
+    if (step?.project === project && step.preview) tool.commitPreview(step.preview);
   }
 
   return {
-    preview: getCurrentPreview(renderedStep),
-    dragHandlers: { onDrag: handleDrag, onDrop: handleDrop, onCancel: () => setPreview(null) },
+    preview: renderedStep?.project === project ? renderedStep.preview : null,
+    dragHandlers: { onDrag: handleDrag, onDrop: handleDrop, onCancel: () => setStep(null) },
   };
 }

@@ -70,7 +70,10 @@ export function usePlanGestures(
   // Actions pass through a store, so that a new `onAction` does not rebuild the gesture mid-drag.
   const [actionStore] = useState(() => createStore<GestureAction>(() => ({ type: 'cancel' })));
 
-  useLayoutEffect(() => liveViewport.set(viewport), [liveViewport, viewport]);
+  useLayoutEffect(() => {
+    // The next pan can begin before React has rendered the last one, and must not be pulled back.
+    if (state.get().mode !== 'navigating') liveViewport.set(viewport);
+  }, [state, liveViewport, viewport]);
   useLayoutEffect(() => targets.set(dragTargets), [targets, dragTargets]);
   useLayoutEffect(() => actionStore.subscribe(onAction), [actionStore, onAction]);
 

@@ -6,7 +6,7 @@ import { getBounds } from '../geometry/polygon';
 import type { Section } from '../project/sectionSchema';
 import type { UnitSystem } from '../units/conversion';
 import { formatLength } from '../units/formatLength';
-import { isGreaterThan, isLessThan, isSameLength } from '../units/tolerance';
+import { isGreaterThan, isSameLength } from '../units/tolerance';
 import type { Dimension } from './drawing';
 import { isEdgeAdjoined, listSectionEdges, type SectionEdge } from './sectionEdges';
 
@@ -18,6 +18,8 @@ export const DOWN: Point = { x: 0, y: 1 };
 
 /** An obstacle that starts farther out than this leaves room for the dimension before it. */
 const MAX_OBSTACLE_GAP_MM = 300;
+/** More than a wall's thickness: a dimension line may cross a wall that it meets at right angles. */
+const MIN_OBSTACLE_OVERLAP_MM = 350;
 
 export function getDimensionLengthMm({
   start,
@@ -51,17 +53,19 @@ export function createDimensionChain(
     .filter((dimension) => isGreaterThan(getDimensionLengthMm(dimension), 0));
 }
 
-/** Moves the dimension line past the walls and stairs that stand against what it measures. */
+/** Moves the dimension line past the walls and stairs that stand square against what it measures. */
 export function clearObstacles(dimension: Dimension, obstacles: Rings): Dimension {
   const axes = createLocalAxes(dimension.start, dimension.normal);
   const measured = getBounds(getLocalRing(axes, [dimension.start, dimension.end]));
+  const minOverlapMm = Math.min(MIN_OBSTACLE_OVERLAP_MM, (measured.maxY - measured.minY) / 2);
   const depthsMm = obstacles
-    .map((ring) => getBounds(getLocalRing(axes, ring)))
+    .map((ring) => getLocalRing(axes, ring))
+    .filter(([first, second]) => isSameLength(first.x, second.x) || isSameLength(first.y, second.y))
+    .map(getBounds)
     .filter(
       ({ minX, minY, maxY }) =>
         minX - measured.maxX < MAX_OBSTACLE_GAP_MM &&
-        isLessThan(minY, measured.maxY) &&
-        isGreaterThan(maxY, measured.minY),
+        Math.min(maxY, measured.maxY) - Math.max(minY, measured.minY) > minOverlapMm,
     )
     .map(({ maxX }) => maxX - measured.maxX);
   return { ...dimension, clearanceMm: Math.max(dimension.clearanceMm, ...depthsMm) };

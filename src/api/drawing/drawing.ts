@@ -51,30 +51,37 @@ export interface DrawingLayer {
 export type AnnotationTarget =
   { kind: 'edge'; sectionId: string; edgeId: string } | { kind: 'height'; sectionId: string };
 
-/** A linear dimension: the distance from `start` to `end`, measured at right angles to `normal`. */
-export interface Dimension extends Segment {
-  /** Unit vector from the measured points toward the dimension line. */
-  normal: Point;
-  /** The depth of what the line must clear, past the farther of the two points. */
-  clearanceMm: number;
+/** About 8 pt at 1:100. Any larger, and minor annotations inside the deck would hide its frame. */
+export const MAX_DETAIL_FONT_SIZE_MM = 285;
+
+interface Annotation {
   text: string;
-  /** The layout omits the dimension at a scale that makes its font larger than this. */
+  /** The layout omits the annotation at a scale that makes its font larger than this. */
   maxFontSizeMm?: number;
   target?: AnnotationTarget;
 }
 
-export interface Label {
-  text: string;
+/** A linear dimension: the distance from `start` to `end`, measured at right angles to `normal`. */
+export interface Dimension extends Annotation, Segment {
+  /** Unit vector from the measured points toward the dimension line. */
+  normal: Point;
+  /** The depth of what the line must clear, past the farther of the two points. */
+  clearanceMm: number;
+}
+
+export interface Label extends Annotation {
   anchor: Point;
-  /** Unit vector that the text runs and may slide along. The default is horizontal. */
+  /** Unit vector of the member that the text is set on and may slide along. */
   direction?: Point;
-  /** Sets the text beside a symbol of this radius, with a leader, instead of on `anchor`. */
+  /** The room that the text has on `anchor`, such as the length of its member. */
+  maxWidthMm?: number;
+  /**
+   * Sets the text beside a symbol of this radius, with a leader. With `direction`, the leader is
+   * used only when the text has no room on its member.
+   */
   standoffMm?: number;
   /** The side of the symbol that is tried first. The default is above it and to the right. */
   preferredSide?: Point;
-  /** The layout omits the label at a scale that makes its text wider than this. */
-  maxWidthMm?: number;
-  target?: AnnotationTarget;
 }
 
 export interface Drawing {

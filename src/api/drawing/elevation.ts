@@ -1,8 +1,6 @@
-import { findMaxBy, findMinBy, groupBy } from '../collections';
-import { ANGLE_TOLERANCE_RAD } from '../geometry/angle';
+import { findMaxBy, groupBy } from '../collections';
 import { getBoundsRing } from '../geometry/localAxes';
-import { getDirection, getDotProduct, getNormal, type Point } from '../geometry/point';
-import { getDistanceToSegment } from '../geometry/segment';
+import { getDotProduct, getNormal, type Point } from '../geometry/point';
 import { BOARD_THICKNESS_MM } from '../lumber/sizes';
 import { PIER_DIAMETER_MM, type Footing } from '../model/footing';
 import type { GuardRun } from '../model/guards/guardRun';
@@ -11,6 +9,7 @@ import type { StairLayout } from '../model/stairs/stairLayout';
 import type { Section } from '../project/sectionSchema';
 import { formatLength } from '../units/formatLength';
 import type { Range } from '../units/range';
+import { isGreaterThan } from '../units/tolerance';
 import { DOWN, RIGHT } from './dimensions';
 import {
   createDrawing,
@@ -22,6 +21,7 @@ import {
 import { createElevationDimensions, getExtentMm } from './elevationDimensions';
 import { getWallFootprint, getWallLines } from './houseWalls';
 import { createMemberLayers, type LayerOrder } from './memberLayers';
+import { findNearestEdge } from './sectionEdges';
 import { getSilhouette } from './silhouettes';
 
 /** The plan direction that runs to the right on the page. The side is seen from the left. */
@@ -90,11 +90,23 @@ function getFootingProfile(footing: Footing, axis: Point): Point[] {
   return [...rightSide, ...leftSide].map(({ x, y }) => ({ x: centerX + x, y }));
 }
 
-/** Balusters of the far guards would show between the near ones and double them. */
-function isFarBaluster(member: Member, runs: readonly GuardRun[], axis: Point): boolean {
-  if (member.type !== 'baluster') return false;
-  const run = findMinBy(runs, (candidate) => getDistanceToSegment(member.startMm, candidate));
-  return !run || getDotProduct(getDirection(run.end, run.start), axis) < ANGLE_TOLERANCE_RAD;
+function isFacingViewer({ start, end }: GuardRun, axis: Point): boolean {
+  return isGreaterThan(getDotProduct(start, axis), getDotProduct(end, axis));
+}
+
+/** A baluster behind a nearer guard would show between that guard's own and double them. */
+function isHiddenBaluster(
+  { type, startMm }: Member,
+  runs: readonly GuardRun[],
+  axis: Point,
+): boolean {
+  if (type !== 'baluster') return false;
+  const ownRun = findNearestEdge(runs, startMm);
+  if (ownRun && isFacingViewer(ownRun, axis)) return false;
+  const x = getDotProduct(startMm, axis);
+  return runs.some(
+    ({ start, end }) => getDotProduct(end, axis) <= x && x <= getDotProduct(start, axis),
+  );
 }
 
 function createSectionPart(
@@ -106,7 +118,7 @@ function createSectionPart(
   const { id, outline, elevationMm, decking } = section;
   const sectionRuns = runs.filter(({ sectionId }) => sectionId === id);
   const visibleMembers = members.filter(
-    (member) => member.sectionId === id && !isFarBaluster(member, sectionRuns, axis),
+    (member) => member.sectionId === id && !isHiddenBaluster(member, sectionRuns, axis),
   );
   const boardBottomMm = elevationMm - BOARD_THICKNESS_MM[decking.boardThickness];
   const boards = createRectangle(getExtentMm(outline, axis), boardBottomMm, elevationMm);

@@ -3,13 +3,15 @@ import { getDirection, getDotProduct, getNormal, movePoint, type Point } from '.
 import type { Segment } from '../geometry/segment';
 import type { BeamLine, FrameLayout, FrameZone } from '../model/framing/frame';
 import type { UnitSystem } from '../units/conversion';
-import { createDimensionChain } from './dimensions';
-import type { Dimension } from './drawing';
+import { createDimensionChain, getDimensionLengthMm } from './dimensions';
+import { MAX_DETAIL_FONT_SIZE_MM, type Dimension } from './drawing';
 
 /** A beam at most this far inside the deck is dimensioned outside it. */
 const MAX_EDGE_BEAM_SETBACK_MM = 1000;
-/** About 8 pt at 1:100. Any larger, and dimensions inside the deck would hide its frame. */
-const MAX_INTERIOR_FONT_SIZE_MM = 285;
+/** A shorter overhang ends on its own post. */
+const MIN_OVERHANG_MM = 100;
+/** Any larger, and a typical span is too short for its own text. */
+const MAX_CHAIN_FONT_SIZE_MM = 800;
 
 interface Side {
   normal: Point;
@@ -70,7 +72,7 @@ function createBeamDimensions(
     const placement =
       depthMm <= MAX_EDGE_BEAM_SETBACK_MM
         ? { clearanceMm: depthMm }
-        : { maxFontSizeMm: MAX_INTERIOR_FONT_SIZE_MM };
+        : { maxFontSizeMm: MAX_DETAIL_FONT_SIZE_MM };
     return createDimensionChain(listBeamPoints(beam), normal, units).map((dimension) => ({
       ...dimension,
       ...placement,
@@ -87,5 +89,7 @@ export function createFrameDimensions(
   return [
     ...zones.flatMap((zone) => createJoistDimensions(zone, units)),
     ...frames.flatMap(({ beamLines }) => createBeamDimensions(beamLines, corners, units)),
-  ];
+  ]
+    .filter((dimension) => getDimensionLengthMm(dimension) >= MIN_OVERHANG_MM)
+    .map((dimension) => ({ maxFontSizeMm: MAX_CHAIN_FONT_SIZE_MM, ...dimension }));
 }

@@ -1,9 +1,10 @@
+import { groupBy } from '../collections';
+import { ANGLE_TOLERANCE_RAD } from '../geometry/angle';
 import { getDirection, getDistance, getNormal, movePoint, type Point } from '../geometry/point';
 import { getRings } from '../geometry/polygon';
 import type { Segment } from '../geometry/segment';
 import { LUMBER_THICKNESS_MM } from '../lumber/sizes';
 import type { Member } from '../model/member';
-import { groupBy } from '../collections';
 import { clearObstacles, createOverallDimensions } from './dimensions';
 import { createDrawing, createLayer, type Drawing, type DrawingSource } from './drawing';
 import { createFrameDimensions } from './framingDimensions';
@@ -11,7 +12,6 @@ import { createFramingLabels } from './framingLabels';
 import { createHouseLayer, getWallFootprint, getWallLines } from './houseWalls';
 import { createMemberLayers, listFailingMembers, type LayerOrder } from './memberLayers';
 import { getPlanSilhouette } from './silhouettes';
-import { ANGLE_TOLERANCE_RAD } from '../geometry/angle';
 
 /** Posts are drawn over the beams that hide them, as is usual on a framing plan. */
 const FRAME_LAYERS: LayerOrder = [

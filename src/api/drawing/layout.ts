@@ -1,8 +1,12 @@
 import { getBoundsRing } from '../geometry/localAxes';
 import { getBounds, type Bounds } from '../geometry/polygon';
-import type { AnnotationTarget, Drawing, DrawingLayer } from './drawing';
+import type { AnnotationTarget, Dimension, Drawing, DrawingLayer, Label } from './drawing';
 import { createOccupancy } from './occupancy';
-import { generateDimensionPlacements, type PlacedDimension } from './placeDimension';
+import {
+  areLinesCrowded,
+  generateDimensionPlacements,
+  type PlacedDimension,
+} from './placeDimension';
 import type { PlacedText } from './placedText';
 import { generateLabelPlacements, type PlacedLabel } from './placeLabel';
 
@@ -44,19 +48,24 @@ export function layOutAnnotations(
   const isTextClear = ({ text }: PlacedDimension | PlacedLabel): boolean =>
     texts.isFree(text.box) && obstacles.isFree(text.box);
 
+  const isShown = ({ maxFontSizeMm = Infinity }: Dimension | Label): boolean =>
+    fontSizeMm <= maxFontSizeMm;
+
   const layout: AnnotationLayout = { dimensions: [], labels: [] };
-  for (const dimension of drawing.dimensions) {
+  for (const dimension of drawing.dimensions.filter(isShown)) {
     const placed = findFirst(
       generateDimensionPlacements(dimension, fontSizeMm),
       (candidate) =>
-        isTextClear(candidate) && texts.isFree([candidate.line.start, candidate.line.end]),
+        isTextClear(candidate) &&
+        texts.isFree([candidate.line.start, candidate.line.end]) &&
+        !layout.dimensions.some((other) => areLinesCrowded(candidate, other, fontSizeMm)),
     );
     if (!placed) continue;
     texts.addShape(placed.text.box);
     obstacles.addShape([placed.line.start, placed.line.end]);
     layout.dimensions.push(placed);
   }
-  for (const label of drawing.labels) {
+  for (const label of drawing.labels.filter(isShown)) {
     const placed = findFirst(generateLabelPlacements(label, fontSizeMm), isTextClear);
     if (!placed) continue;
     texts.addShape(placed.text.box);

@@ -1,12 +1,17 @@
+import { ANGLE_TOLERANCE_RAD } from '../geometry/angle';
+import { createLocalAxes, getLocalRing } from '../geometry/localAxes';
 import {
   addPoints,
+  getCrossProduct,
   getDirection,
   getDotProduct,
   getNormal,
   movePoint,
   type Point,
 } from '../geometry/point';
+import { getBounds } from '../geometry/polygon';
 import { getMidpoint, type Segment } from '../geometry/segment';
+import { isGreaterThan } from '../units/tolerance';
 import { getDimensionLengthMm } from './dimensions';
 import type { Dimension } from './drawing';
 import { getTextWidthEm, placeText, type PlacedText } from './placedText';
@@ -23,6 +28,7 @@ export interface PlacedDimension {
 const FIRST_ROW_OFFSET_EM = 1.9;
 const ROW_SPACING_EM = 1.6;
 const ROW_COUNT = 4;
+const MIN_LINE_GAP_EM = 1.2;
 const EXTENSION_GAP_EM = 0.4;
 const EXTENSION_OVERSHOOT_EM = 0.35;
 const TICK_HALF_WIDTH_EM = 0.25;
@@ -68,9 +74,9 @@ export function* generateDimensionPlacements(
   dimension: Dimension,
   fontSizeMm: number,
 ): Generator<PlacedDimension> {
-  const { start, end, normal, text, maxFontSizeMm = Infinity } = dimension;
+  const { start, end, normal, text } = dimension;
   const lengthMm = getDimensionLengthMm(dimension);
-  if (lengthMm < MIN_LENGTH_EM * fontSizeMm || fontSizeMm > maxFontSizeMm) return;
+  if (lengthMm < MIN_LENGTH_EM * fontSizeMm) return;
   const halfWidthMm = (getTextWidthEm(text) * fontSizeMm) / 2;
   const slackMm = lengthMm / 2 - halfWidthMm - TICK_HALF_WIDTH_EM * fontSizeMm;
   const isInline = slackMm > 0;
@@ -105,4 +111,23 @@ export function* generateDimensionPlacements(
       };
     }
   }
+}
+
+/** Whether two dimension lines run side by side too closely to be told apart. */
+export function areLinesCrowded(
+  first: PlacedDimension,
+  second: PlacedDimension,
+  fontSizeMm: number,
+): boolean {
+  const { normal } = first.dimension;
+  if (Math.abs(getCrossProduct(normal, second.dimension.normal)) > ANGLE_TOLERANCE_RAD)
+    return false;
+  const axes = createLocalAxes(first.line.start, normal);
+  const [own, other] = [first.line, second.line].map(({ start, end }) =>
+    getBounds(getLocalRing(axes, [start, end])),
+  );
+  return (
+    Math.abs(other.minX) < MIN_LINE_GAP_EM * fontSizeMm &&
+    isGreaterThan(Math.min(own.maxY, other.maxY), Math.max(own.minY, other.minY))
+  );
 }

@@ -53,20 +53,21 @@ function* generateLeaderPlacements(
   }
 }
 
-/** The positions that a label can take, best first. */
-export function* generateLabelPlacements(label: Label, fontSizeMm: number): Generator<PlacedLabel> {
-  const { text, anchor, direction = RIGHT, standoffMm, maxWidthMm } = label;
+function* generateInlinePlacements(label: Label, fontSizeMm: number): Generator<PlacedLabel> {
+  const { text, anchor, direction, maxWidthMm } = label;
   const widthMm = getTextWidthEm(text) * fontSizeMm;
   const maxSlideMm = maxWidthMm === undefined ? widthMm / 2 : (maxWidthMm - widthMm) / 2;
   if (maxSlideMm < 0) return;
-  if (standoffMm !== undefined) {
-    yield* generateLeaderPlacements(label, standoffMm, fontSizeMm);
-    return;
-  }
-  // Text that follows no member clears an obstacle soonest by moving up or down.
-  const slideDirection = label.direction ?? DOWN;
   for (const fraction of SLIDE_FRACTIONS) {
-    const center = movePoint(anchor, slideDirection, fraction * maxSlideMm);
-    yield { label, strokes: [], text: placeText(text, center, direction, fontSizeMm) };
+    // Text that follows no member clears an obstacle soonest by moving up or down.
+    const center = movePoint(anchor, direction ?? DOWN, fraction * maxSlideMm);
+    yield { label, strokes: [], text: placeText(text, center, direction ?? RIGHT, fontSizeMm) };
   }
+}
+
+/** The positions that a label can take, best first. */
+export function* generateLabelPlacements(label: Label, fontSizeMm: number): Generator<PlacedLabel> {
+  const { direction, standoffMm } = label;
+  if (direction || standoffMm === undefined) yield* generateInlinePlacements(label, fontSizeMm);
+  if (standoffMm !== undefined) yield* generateLeaderPlacements(label, standoffMm, fontSizeMm);
 }

@@ -8,8 +8,8 @@ import { createLayer, type Dimension, type DrawingLayer, type Label } from './dr
 
 const ARROWHEAD_LENGTH_MM = 110;
 const ARROWHEAD_HALF_WIDTH_MM = 60;
-/** Any wider, and the label would hide much more than its flight. */
-const MAX_LABEL_WIDTH_MM = 4000;
+/** Any larger, and the label would cover much more than its flight does. */
+const MAX_LABEL_FONT_SIZE_MM = 600;
 
 /** The line across the flight at `runMm` from the deck's edge. */
 function getCrossLine({ opening }: StairLayout, runMm: number): Segment {
@@ -63,6 +63,6 @@ export function createStairLabel(stair: StairLayout, t: Translator): Label {
     anchor: getMidpoint(getCrossLine(stair, stair.totalRunMm / 2)),
     standoffMm: stair.widthMm / 2,
     preferredSide: getDirection(stair.opening.end, stair.opening.start),
-    maxWidthMm: MAX_LABEL_WIDTH_MM,
+    maxFontSizeMm: MAX_LABEL_FONT_SIZE_MM,
   };
 }

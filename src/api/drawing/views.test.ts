@@ -35,6 +35,16 @@ describe('deck plan', () => {
     expect(listTexts(dimensions).filter((text) => text === `12'-0"`)).toHaveLength(2);
   });
 
+  test('a dimension clears its own wall, but not a wall that it meets at an angle', () => {
+    const { dimensions } = drawTestView('deck', {
+      outlineFt: parsePoints('0,0 16,0 16,-12 26,-12 26,10 0,10'),
+      houseEdgeIndexes: [0, 1],
+    });
+    expect(dimensions.map(({ clearanceMm }) => Math.round(clearanceMm))).toEqual([
+      300, 300, 0, 0, 0, 0,
+    ]);
+  });
+
   test('each level shows its height', () => {
     const { labels } = drawTestView('deck', { shapeType: 'multi_level' });
     expect(listTexts(labels).slice(0, 2)).toEqual([`Level 1: 4'-0"`, `Level 2: 2'-3"`]);

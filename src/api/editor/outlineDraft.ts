@@ -1,5 +1,6 @@
 import { getWallLines } from '../drawing/houseWalls';
 import { DEGREES_PER_RADIAN } from '../geometry/angle';
+import type { Rings } from '../geometry/halfPlane';
 import { getRingEdges, type OutlineVertex } from '../geometry/outline';
 import { EDGE_LENGTH_RANGE_MM } from '../geometry/outlineLimits';
 import {
@@ -10,7 +11,6 @@ import {
   type Point,
 } from '../geometry/point';
 import { getRings, getRingSegments } from '../geometry/polygon';
-import type { Rings } from '../geometry/halfPlane';
 import { getDistanceToSegment, type Segment } from '../geometry/segment';
 import { validateOutline } from '../geometry/validateOutline';
 import { applyEdit, type ProjectEdit } from '../project/applyEdit';
@@ -20,7 +20,7 @@ import type { Project } from '../project/projectSchema';
 import { isSameLength } from '../units/tolerance';
 import type { SnapTargets } from './snapping';
 
-export const MIN_CORNER_COUNT = 3;
+const MIN_CORNER_COUNT = 3;
 const RIGHT_ANGLE_DEG = 90;
 const FULL_TURN_DEG = 360;
 

@@ -1,5 +1,7 @@
 // Links the edges of a shape to its dimensions. Every outline is linear in its dimensions, so one
 // trial change of each shows which edges it moves, for any shape.
+import { produce } from 'immer';
+
 import { findMinBy } from '../collections';
 import { listSectionEdges, type SectionEdge } from '../drawing/sectionEdges';
 import { addPoints, getDotProduct, subtractPoints, type Point } from '../geometry/point';
@@ -9,7 +11,6 @@ import type { Project } from '../project/projectSchema';
 import { generateGeometry } from '../project/shapes/generateGeometry';
 import { getShapeDimensions, type ShapeDimension } from '../project/shapes/shapeDimensions';
 import { isLessThan, isSameLength } from '../units/tolerance';
-import { produce } from 'immer';
 
 /** What one more millimeter of a dimension does. The lists follow `listSectionEdges`. */
 export interface ShapeResponse {

@@ -15,8 +15,7 @@ export const TOUR_ICONS: {
     corners: 'vector-square-edit',
   },
   Structure: {
-    plan: 'floor-plan',
-    inputs: 'tune',
+    frame: 'view-column-outline',
     checks: 'check-circle-outline',
     fixes: 'wrench-outline',
     posts: 'pillar',

@@ -99,10 +99,9 @@ export function DraftCanvas({
     const dimensions = createPathDimensions(draft.points, draft.isClosed, units).map((dimension) =>
       clearObstacles(dimension, walls),
     );
-    return layOutAnnotations(
-      { dimensions, labels: createHouseLabels(surroundings.wallLines, t) },
-      fontSize / scale,
-    );
+    // Once drawing has begun, the wall's label could hide a vertex.
+    const labels = draft.points.length === 0 ? createHouseLabels(surroundings.wallLines, t) : [];
+    return layOutAnnotations({ dimensions, labels }, fontSize / scale);
   }, [draft, surroundings, units, t, fontSize, scale]);
   const layers = useMemo(
     () => [

@@ -4,9 +4,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { G, Svg } from 'react-native-svg';
 
 import type { Size, Viewport } from '../../api/drawing/viewport';
-
-/** Drawn past each side of the canvas, for a pan to reveal before the next render. */
-export const OVERSCAN = 100;
+import { OVERSCAN } from '../../hooks/usePlanViewport';
 
 interface LiveSceneProps {
   size: Size;
@@ -52,6 +50,6 @@ export function LiveScene({
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, transformOrigin: 'left top', pointerEvents: 'none' },
+  layer: { ...StyleSheet.absoluteFill, transformOrigin: 'left top', pointerEvents: 'none' },
   svg: { position: 'absolute', left: -OVERSCAN, top: -OVERSCAN },
 });

@@ -55,6 +55,7 @@ export function PlanCanvas({
         if (pendingEntry.commit()) onTap?.(action.point);
         return;
       case 'drag':
+        pendingEntry.commit();
         return dragHandlers.onDrag(action.drag);
       case 'drop':
         return dragHandlers.onDrop();

@@ -64,6 +64,15 @@ describe('without Premium', () => {
     expect(getStoredOutline()).toBe(RECTANGLE_FT);
   });
 
+  test('undo during a drag voids the drag', async () => {
+    await openPlan();
+    await dragOnPlan([16, 6], [18, 6]);
+    await startDrag([18, 6], [14, 6]);
+    await pressControl('Undo');
+    await sendTouches('onTouchesUp', [createTouch([14, 6])], 0);
+    expect(getStoredOutline()).toBe(RECTANGLE_FT);
+  });
+
   test('a tapped edge takes a typed length', async () => {
     await openPlan();
     await tapPlan([16.5, 6]);

@@ -90,7 +90,7 @@ export function ResizeCanvas({ view, height }: ResizeCanvasProps): ReactElement 
     },
   });
 
-  const layout = usePreviewLayout(drawing, preview, fontSize / scale);
+  const layout = usePreviewLayout(drawing, preview, planViewport, fontSize);
   const viewport = preview
     ? shiftViewport(planViewport.viewport, preview.shift)
     : planViewport.viewport;

@@ -5,7 +5,7 @@ import { Circle, G, Path } from 'react-native-svg';
 import { listGridLines } from '../../api/drawing/outlinePlan';
 import type { SectionEdge } from '../../api/drawing/sectionEdges';
 import { getCirclesPath, getSegmentsPath } from '../../api/drawing/svgPath';
-import { getDrawingPoint, getScreenPoint, type Viewport } from '../../api/drawing/viewport';
+import { getScreenPoint, type Viewport } from '../../api/drawing/viewport';
 import { getIncrementMm } from '../../api/editor/increments';
 import { SNAP_DISTANCE_PT, type Snap } from '../../api/editor/snapping';
 import { DEGREES_PER_RADIAN } from '../../api/geometry/angle';
@@ -16,7 +16,6 @@ import type { PlanViewport } from '../../hooks/usePlanViewport';
 import { useColors } from '../common/theme';
 import type { ShapeStyle } from '../drawing/drawingStyles';
 import { ShapePath } from '../drawing/ShapePath';
-import { OVERSCAN } from './LiveScene';
 
 const GRID_STYLE: ShapeStyle = { stroke: 'border', strokeWidth: 0.5 };
 const GUIDE_STYLE: ShapeStyle = { stroke: 'primary', strokeWidth: 1, dashes: [2, 3] };
@@ -40,14 +39,8 @@ export function Grid({
   units,
   viewport,
 }: MarkProps & { planViewport: PlanViewport; units: UnitSystem }): ReactElement {
-  const { size, viewport: canvasViewport } = planViewport;
-  const min = getDrawingPoint(canvasViewport, { x: -OVERSCAN, y: -OVERSCAN });
-  const max = getDrawingPoint(canvasViewport, {
-    x: size.width + OVERSCAN,
-    y: size.height + OVERSCAN,
-  });
-  const bounds = { minX: min.x, minY: min.y, maxX: max.x, maxY: max.y };
-  const lines = listGridLines(bounds, getIncrementMm(canvasViewport.scale, units));
+  const spacingMm = getIncrementMm(planViewport.viewport.scale, units);
+  const lines = listGridLines(planViewport.renderedBounds, spacingMm);
   return <ShapePath path={getSegmentsPath(lines)} style={GRID_STYLE} viewport={viewport} />;
 }
 

@@ -92,7 +92,7 @@ export function ToolLayout({
           variant="label"
           role={error ? 'alert' : undefined}
           aria-live="polite"
-          style={styles.fill}
+          style={styles.message}
         >
           {error ?? instruction}
         </AppText>
@@ -106,11 +106,11 @@ export function ToolLayout({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  message: { flex: 1, paddingHorizontal: SPACING.sm },
   status: {
     minHeight: STATUS_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
   },

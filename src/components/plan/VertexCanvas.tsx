@@ -83,7 +83,7 @@ export function VertexCanvas({
       if (isGreaterThan(getDistance(edge.start, snap.point), 0)) editProject(edit);
     },
   });
-  const layout = usePreviewLayout(drawing, preview, fontSize / scale);
+  const layout = usePreviewLayout(drawing, preview, planViewport, fontSize);
 
   function handleTap(point: Point): void {
     const vertex = findTappedVertex(edges, point, scale);

@@ -16,7 +16,7 @@ export const tour = {
       },
       zoom: {
         title: 'Pan and zoom',
-        text: 'Two fingers move and zoom the drawing, and never change the deck. The corner button zooms to fit.',
+        text: 'Two fingers move and zoom the drawing, and never change the deck. A button then appears that zooms to fit.',
       },
       views: {
         title: 'Switch views',
@@ -32,43 +32,39 @@ export const tour = {
       },
     },
     Structure: {
-      plan: {
-        title: 'Read the framing plan',
-        text: 'It shows every joist, beam, post and footing. Red pieces fail a check.',
-      },
-      inputs: {
+      frame: {
         title: 'Size the frame',
-        text: 'Set the height, attachment, joists, beams, load and footings. The plan and the total follow.',
+        text: 'Choose joists, beams and load. The plan redraws, and red pieces fail a check.',
       },
       checks: {
-        title: 'Review the checks',
-        text: 'Each check compares your deck with what the code allows, and names its section.',
+        title: 'Read the result',
+        text: 'The bottom bar shows the check that matters most. Scroll down for every check against the 2021 IRC.',
       },
       fixes: {
-        title: 'Fix what fails',
-        text: 'A check that fails offers fixes with their prices. Tap one to apply it.',
+        title: 'Fix a problem',
+        text: 'Tap Show fixes to see each way to clear it, with its price. One tap applies it, and undo takes it back.',
       },
       posts: {
-        title: 'Locate the posts',
-        text: 'The list gives the position and load of each footing, numbered as on the plan.',
+        title: 'Lay out the posts',
+        text: 'The last table gives each footing’s position and load. Its marks match the plan.',
       },
     },
     Stairs: {
       add: {
-        title: 'Pick an edge',
-        text: 'Tap an edge on the plan to add a stair there or to change its railing.',
+        title: 'Add a stair',
+        text: 'Tap an open edge on the plan, or pick it from the list, then tap Add stair.',
       },
       size: {
-        title: 'Size the stair',
-        text: 'Set its position, width and tread. The risers and the stringer length follow the deck’s height.',
+        title: 'Set its size',
+        text: 'Type the width, tread depth and position. The rise follows the deck unless you type one.',
       },
       marks: {
-        title: 'Use the tape marks',
-        text: 'Hook your tape once and mark each step or baluster, so that no error builds up.',
+        title: 'Mark the stringers',
+        text: 'Tape marks run from one starting point, so small errors do not add up.',
       },
       guards: {
         title: 'Set the railings',
-        text: 'Choose their height and baluster gap. Automatic puts a railing wherever the drop requires one.',
+        text: 'Under Railings, pick an edge to turn its railing on or off and to read its baluster marks.',
       },
     },
     Viewer: {
@@ -94,10 +90,6 @@ export const tour = {
       },
     },
     Materials: {
-      purchase: {
-        title: 'See what to buy',
-        text: 'The purchase list gives lumber in stock lengths, with hardware, fasteners and concrete.',
-      },
       cuts: {
         title: 'Cut from the list',
         text: 'The cut list groups the pieces by type. Each part mark matches the framing plan and the 3D view.',
@@ -105,6 +97,10 @@ export const tour = {
       diagrams: {
         title: 'Follow the diagrams',
         text: 'Each diagram shows which pieces to cut from one board, and what is left over.',
+      },
+      purchase: {
+        title: 'See what to buy',
+        text: 'The purchase list gives lumber in stock lengths, with hardware, fasteners and concrete.',
       },
     },
     Cost: {

@@ -18,7 +18,7 @@ export const tour: typeof english = {
       },
       zoom: {
         title: 'Mueva y amplíe',
-        text: 'Con dos dedos mueve y amplía el plano sin cambiar la terraza. El botón de la esquina lo ajusta a la pantalla.',
+        text: 'Con dos dedos mueve y amplía el plano sin cambiar la terraza. Luego aparece un botón para ajustarlo.',
       },
       views: {
         title: 'Cambie de vista',
@@ -34,43 +34,39 @@ export const tour: typeof english = {
       },
     },
     Structure: {
-      plan: {
-        title: 'Lea el plano',
-        text: 'Muestra cada vigueta, viga, poste y zapata. Las piezas rojas no cumplen una revisión.',
-      },
-      inputs: {
-        title: 'Elija la estructura',
-        text: 'Defina la altura, el apoyo, las viguetas, las vigas, la carga y las zapatas. El plano y el total se actualizan.',
+      frame: {
+        title: 'Dimensione la estructura',
+        text: 'Elija viguetas, vigas y carga. El plano se actualiza y las piezas rojas no cumplen una revisión.',
       },
       checks: {
-        title: 'Consulte las revisiones',
-        text: 'Cada revisión compara su terraza con lo que permite el código e indica la sección.',
+        title: 'Lea el resultado',
+        text: 'La barra inferior muestra la revisión más importante. Más abajo están todas, según el IRC 2021.',
       },
       fixes: {
-        title: 'Corrija lo que no cumple',
-        text: 'Una revisión que no cumple ofrece soluciones con su precio. Toque una para aplicarla.',
+        title: 'Corrija un problema',
+        text: 'Toque Ver soluciones para ver cada opción con su precio. Un toque la aplica y puede deshacerla.',
       },
       posts: {
         title: 'Ubique los postes',
-        text: 'La lista da la posición y la carga de cada zapata, con el mismo número que en el plano.',
+        text: 'La última tabla da la posición y la carga de cada zapata. Sus marcas coinciden con el plano.',
       },
     },
     Stairs: {
       add: {
-        title: 'Elija un lado',
-        text: 'Toque un lado del plano para agregar allí una escalera o cambiar su baranda.',
+        title: 'Agregue una escalera',
+        text: 'Toque un lado abierto en el plano, o elíjalo en la lista, y luego toque Agregar escalera.',
       },
       size: {
-        title: 'Ajuste la escalera',
-        text: 'Defina su posición, ancho y huella. Las contrahuellas y el largo de la zanca siguen la altura de la terraza.',
+        title: 'Defina su tamaño',
+        text: 'Escriba el ancho, la huella y la posición. La altura sigue a la terraza, salvo que escriba otra.',
       },
       marks: {
-        title: 'Use las marcas de cinta',
-        text: 'Enganche la cinta una vez y marque cada escalón o balaustre, sin acumular errores.',
+        title: 'Marque las zancas',
+        text: 'Las marcas de cinta parten de un mismo punto, así los errores pequeños no se acumulan.',
       },
       guards: {
         title: 'Defina las barandas',
-        text: 'Elija la altura y la separación de balaustres. En automático hay baranda donde el desnivel la exige.',
+        text: 'En Barandas, elija un lado para poner o quitar su baranda y ver las marcas de sus balaustres.',
       },
     },
     Viewer: {
@@ -96,10 +92,6 @@ export const tour: typeof english = {
       },
     },
     Materials: {
-      purchase: {
-        title: 'Vea qué comprar',
-        text: 'La lista de compra da la madera en largos comerciales, con herrajes, sujetadores y concreto.',
-      },
       cuts: {
         title: 'Corte según la lista',
         text: 'La lista de cortes agrupa las piezas por tipo. Cada marca coincide con el plano y la vista 3D.',
@@ -107,6 +99,10 @@ export const tour: typeof english = {
       diagrams: {
         title: 'Siga los diagramas',
         text: 'Cada diagrama muestra qué piezas salen de una tabla y cuánto sobra.',
+      },
+      purchase: {
+        title: 'Vea qué comprar',
+        text: 'La lista de compra da la madera en largos comerciales, con herrajes, sujetadores y concreto.',
       },
     },
     Cost: {
