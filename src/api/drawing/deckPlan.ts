@@ -105,10 +105,10 @@ export function drawDeckPlan(source: DrawingSource): Drawing {
       ...createMemberLayers(model.members, GUARD_LAYERS, getPlanSilhouette),
     ],
     dimensions: [
+      ...model.stairs.map((stair) => createStairWidthDimension(stair, units)),
       ...[...edgeDimensions, ...overallDimensions].map((dimension) =>
         clearObstacles(dimension, obstacles),
       ),
-      ...model.stairs.map((stair) => createStairWidthDimension(stair, units)),
     ],
     labels: [
       ...createLevelLabels(source),

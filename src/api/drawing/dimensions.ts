@@ -7,7 +7,8 @@ import type { Section } from '../project/sectionSchema';
 import type { UnitSystem } from '../units/conversion';
 import { formatLength } from '../units/formatLength';
 import { isGreaterThan, isSameLength } from '../units/tolerance';
-import type { Dimension } from './drawing';
+import { MAX_DETAIL_FONT_SIZE_MM, type Dimension } from './drawing';
+import { getTextWidthEm } from './placedText';
 import { isEdgeAdjoined, listSectionEdges, type SectionEdge } from './sectionEdges';
 
 /** Directions on the page. */
@@ -20,6 +21,8 @@ export const DOWN: Point = { x: 0, y: 1 };
 const MAX_OBSTACLE_GAP_MM = 300;
 /** More than a wall's thickness: a dimension line may cross a wall that it meets at right angles. */
 const MIN_OBSTACLE_OVERLAP_MM = 350;
+/** With more edges, one that is shorter than its text is dimensioned only at a detailed scale. */
+const MAX_UNCROWDED_EDGE_COUNT = 20;
 
 export function getDimensionLengthMm({
   start,
@@ -92,7 +95,17 @@ export function createEdgeDimensions(sections: readonly Section[], units: UnitSy
     );
   return edges
     .filter((edge) => openEdges.includes(edge) || !hasOpenOpposite(edge))
-    .map((edge) => createEdgeDimension(edge, units));
+    .map((edge) => {
+      const dimension = createEdgeDimension(edge, units);
+      if (edges.length <= MAX_UNCROWDED_EDGE_COUNT) return dimension;
+      return {
+        ...dimension,
+        maxFontSizeMm: Math.max(
+          MAX_DETAIL_FONT_SIZE_MM,
+          edge.lengthMm / getTextWidthEm(dimension.text),
+        ),
+      };
+    });
 }
 
 /** The overall width, above the plan, and the overall depth, to its left. */
