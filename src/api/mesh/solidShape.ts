@@ -32,7 +32,7 @@ export function createUprightShape(
 }
 
 /** A multiple of four, so that the polygon has the circle's extents. */
-const CIRCLE_SIDE_COUNT = 20;
+const CIRCLE_SIDE_COUNT = 16;
 
 export function createCylinderShape(
   center: Point,

@@ -66,9 +66,11 @@ function writeVertices(writer: MeshWriter, face: Face, grainDirection: Vector3):
 
   const halfLengthMm = (maxAlongMm - minAlongMm) / 2;
   const halfWidthMm = (maxAcrossMm - minAcrossMm) / 2;
+  const centerAlongMm = minAlongMm + halfLengthMm;
+  const centerAcrossMm = minAcrossMm + halfWidthMm;
   for (let offset = 4 * firstVertex; offset < 4 * endVertex; offset += 4) {
-    faceCoordinatesMm[offset] -= minAlongMm + halfLengthMm;
-    faceCoordinatesMm[offset + 1] -= minAcrossMm + halfWidthMm;
+    faceCoordinatesMm[offset] -= centerAlongMm;
+    faceCoordinatesMm[offset + 1] -= centerAcrossMm;
     faceCoordinatesMm[offset + 2] = halfLengthMm;
     faceCoordinatesMm[offset + 3] = halfWidthMm;
   }

@@ -70,7 +70,7 @@ const CONTEXT_STYLES: Record<ContextLayer, ContextStyle> = {
   roof: HOUSE_STYLE,
 };
 /** Little light gets between the joists, and the contrast sets them off from below. */
-const BOARD_UNDERSIDE_SHADE = 0.7;
+const BOARD_UNDERSIDE_SHADE = 0.84;
 const NO_SOLID_ID = -1;
 
 function positionCamera(

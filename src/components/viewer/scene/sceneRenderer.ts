@@ -54,6 +54,8 @@ export function createSceneRenderer(
     });
   }
 
+  // Compiles the shaders now, so that a failure reaches the caller and not an animation frame.
+  drawFrame();
   const unsubscribe = cameraStore.subscribe(requestFrame);
   requestFrame();
   return {
