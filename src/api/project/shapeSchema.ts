@@ -109,7 +109,7 @@ export const ShapeSchema = v.variant('type', [
     acrossFlatsMm: SizeSchema,
     sideCount: v.picklist(GAZEBO_SIDE_COUNTS),
   }),
-  v.object({ type: v.literal('freehand') }),
+  v.object({ type: v.literal('freehand'), isGazebo: v.optional(v.boolean()) }),
 ]);
 
 /** The parameters that generate a project's outlines. A freehand outline is edited directly. */
@@ -118,3 +118,8 @@ export type ShapeOfType<T extends ShapeType> = Extract<Shape, { type: T }>;
 export type WrapVariant = (typeof WRAP_VARIANTS)[number];
 export type AttachedSection = v.InferOutput<typeof AttachedSectionSchema>;
 export type ParametricShape = Exclude<Shape, { type: 'freehand' }>;
+
+/** A gazebo that was converted to freehand still has a roof to carry. */
+export function isGazeboShape(shape: Shape): boolean {
+  return shape.type === 'gazebo' || (shape.type === 'freehand' && shape.isGazebo === true);
+}

@@ -5,6 +5,7 @@ import { POST_SIZES } from '../../api/lumber/sizes';
 import { getRecommendedJoistBayMm } from '../../api/project/joistBay';
 import { CANTILEVER_RANGE_MM, JOIST_BAY_RANGE_MM } from '../../api/project/limits';
 import { BEAM_STYLES } from '../../api/project/sectionSchema';
+import { isGazeboShape } from '../../api/project/shapeSchema';
 import { formatLength } from '../../api/units/formatLength';
 import { clampToRange } from '../../api/units/range';
 import { isGreaterThan, isSameLength } from '../../api/units/tolerance';
@@ -18,7 +19,7 @@ import { SegmentedControl } from '../common/SegmentedControl';
 
 function CantileverField(): ReactElement {
   const { t } = useTranslation();
-  const isGazebo = useProject().project.shape.type === 'gazebo';
+  const isGazebo = isGazeboShape(useProject().project.shape);
   const { structure, frame, units, editStructure } = useStructure();
   const isUnused =
     isGreaterThan(structure.cantileverMm ?? 0, 0) && (isGazebo || frame.beamStyle === 'flush');

@@ -4,6 +4,7 @@ import { getLongestStockMm } from '../../lumber/stockLengths';
 import { getStructureJoistSpanMm } from '../../project/joistBay';
 import type { Project, Site } from '../../project/projectSchema';
 import type { BeamStyle, Section, Structure } from '../../project/sectionSchema';
+import { isGazeboShape } from '../../project/shapeSchema';
 import { MM_PER_INCH } from '../../units/conversion';
 import { isAtLeast } from '../../units/tolerance';
 import { POST_BOTTOM_MM } from '../footing';
@@ -46,7 +47,7 @@ export function createFrameSettings(section: Section, project: Project): FrameSe
     site: project.site,
     // Boards at 90° turn the joists parallel to the house, so nothing would bear on a ledger.
     isLedgerAllowed: structure.attachment === 'ledger' && decking.boardAngleDeg !== 90,
-    hasCornerPosts: project.shape.type === 'gazebo',
+    hasCornerPosts: isGazeboShape(project.shape),
     beamStyle,
     joistSpacingMm: structure.joistSpacingIn * MM_PER_INCH,
     beamWidthMm: structure.beamPlyCount * LUMBER_THICKNESS_MM,

@@ -137,12 +137,9 @@ test('a deck that loses its last house edge is freestanding', () => {
   expect(project.sections[0].structure.attachment).toBe('freestanding');
 });
 
-test.each(SHAPE_TYPES.filter((shapeType) => shapeType !== 'gazebo'))(
-  'converting a %s to freehand changes no member',
-  (shapeType) => {
-    const project = createTestProject({ shapeType });
-    expect(buildDeckModel(applyEdits(project, convertToFreehand)).members).toEqual(
-      buildDeckModel(project).members,
-    );
-  },
-);
+test.each(SHAPE_TYPES)('converting a %s to freehand changes no member', (shapeType) => {
+  const project = createTestProject({ shapeType });
+  expect(buildDeckModel(applyEdits(project, convertToFreehand)).members).toEqual(
+    buildDeckModel(project).members,
+  );
+});

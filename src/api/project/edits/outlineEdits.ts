@@ -38,7 +38,8 @@ export function listStairsOnEdge({ stairs }: Project, sectionId: string, edgeId:
 }
 
 export function convertToFreehand(draft: Project): void {
-  if (draft.shape.type !== 'freehand') draft.shape = { type: 'freehand' };
+  const { type } = draft.shape;
+  if (type !== 'freehand') draft.shape = { type: 'freehand', isGazebo: type === 'gazebo' };
 }
 
 /** A section takes a ledger with its first house edge, and is freestanding after losing its last. */
