@@ -7,10 +7,12 @@ import { outlineArbitrary } from '../../../test/support/outlineArbitrary';
 import { getSignedArea } from '../geometry/polygon';
 import { buildDeckModel } from '../model/buildDeckModel';
 import { PRESET_IDS } from '../project/presets';
+import { getBoundingBox } from './box';
 import { buildDeckMesh } from './buildDeckMesh';
 import { DECK_LAYERS } from './layers';
-import { getLayerSolids } from './mesh';
+import { getLayerSolids, readVector } from './mesh';
 import { pickSolid } from './pickSolid';
+import { subtractVectors } from './vector3';
 
 function findSceneDefects(options) {
   const { deckMesh, contextMesh } = buildTestScene(options);
@@ -58,6 +60,18 @@ test('the validator reports a missing triangle', () => {
 test('each member is exactly one solid', () => {
   const ids = solids.flatMap(({ part }) => part.member?.id ?? []);
   expect(ids.sort()).toEqual(model.members.map(({ id }) => id).sort());
+});
+
+test('the vertices of every solid, repeated parts included, span its own bounds', () => {
+  const errorsMm = solids.flatMap(({ firstVertex, vertexCount, boundsMm }) => {
+    const { min, max } = getBoundingBox(
+      Array.from({ length: vertexCount }, (_, index) =>
+        readVector(mesh.positionsMm, firstVertex + index),
+      ),
+    );
+    return [subtractVectors(min, boundsMm.min), subtractVectors(max, boundsMm.max)];
+  });
+  expect(Math.max(...errorsMm.map(({ x, y, z }) => Math.hypot(x, y, z)))).toBeLessThan(0.01);
 });
 
 test('the plan maps to x and z, and height to y', () => {

@@ -2,8 +2,18 @@ import { groupBy, sumBy } from '../collections';
 import { getBoundingBox, mergeBoxes } from './box';
 import type { Mesh, MeshRange, MeshSolid } from './mesh';
 import { getSolidFaces } from './solidFaces';
-import type { SolidDefinition } from './solidShape';
+import type { SolidDefinition, SolidShape } from './solidShape';
+import { findTranslationMm, writeTranslatedCopy } from './translatedCopy';
 import { writeFace, type MeshWriter } from './writeFace';
+
+/** A solid whose faces were computed. Copies are never copied, so rounding does not add up. */
+interface Template {
+  shape: SolidShape;
+  range: MeshRange;
+}
+
+/** Enough for parts that alternate, such as the bases and piers of footings. */
+const MAX_TEMPLATE_COUNT = 4;
 
 function createWriter(definitions: readonly SolidDefinition<string>[]): MeshWriter {
   // A ring of n corners makes n quadrilaterals, and two caps of n - 2 triangles each.
@@ -20,17 +30,37 @@ function createWriter(definitions: readonly SolidDefinition<string>[]): MeshWrit
   };
 }
 
-function writeSolid(writer: MeshWriter, { shape, part }: SolidDefinition<string>): MeshSolid {
+/** Copies one of `templates` if it can, and otherwise adds `shape` to them. */
+function writeShape(writer: MeshWriter, shape: SolidShape, templates: Template[]): MeshRange {
   const { vertexCount: firstVertex, triangleCount: firstTriangle } = writer;
+  for (const template of templates) {
+    const offsetMm = findTranslationMm(template.shape, shape);
+    if (!offsetMm) continue;
+    writeTranslatedCopy(writer, template.range, offsetMm);
+    return { ...template.range, firstVertex, firstTriangle };
+  }
   for (const face of getSolidFaces(shape)) writeFace(writer, face, shape.grainDirection);
-  return {
-    part: part ?? null,
-    boundsMm: getBoundingBox(shape.startRingMm.concat(shape.endRingMm)),
+  const range = {
     firstVertex,
     vertexCount: writer.vertexCount - firstVertex,
     firstTriangle,
     triangleCount: writer.triangleCount - firstTriangle,
   };
+  templates.unshift({ shape, range });
+  templates.splice(MAX_TEMPLATE_COUNT);
+  return range;
+}
+
+function writeSolids(
+  writer: MeshWriter,
+  definitions: readonly SolidDefinition<string>[],
+): MeshSolid[] {
+  const templates: Template[] = [];
+  return definitions.map(({ shape, part = null }) => ({
+    part,
+    boundsMm: getBoundingBox(shape.startRingMm.concat(shape.endRingMm)),
+    ...writeShape(writer, shape, templates),
+  }));
 }
 
 /** `ranges` must be consecutive and not empty. */
@@ -53,7 +83,7 @@ export function buildMesh<Layer extends string>(
   const groups = layers.flatMap((layer) =>
     [...groupBy(definitionsByLayer.get(layer) ?? [], ({ material }) => material)].map(
       ([material, groupDefinitions]) => {
-        const solids = groupDefinitions.map((definition) => writeSolid(writer, definition));
+        const solids = writeSolids(writer, groupDefinitions);
         return { layer, material, solids, ...mergeRanges(solids) };
       },
     ),
