@@ -23,7 +23,7 @@ import { MM_PER_INCH } from '../units/conversion';
 import { buildDeckModel } from './buildDeckModel';
 import { buildFrame } from './framing/buildFrame';
 
-const RUN_COUNT = Number(process.env.SURFACE_RUN_COUNT ?? 25);
+const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 25);
 
 const DESIGNS: TestProjectOptions[] = [
   ...SHAPE_TYPES.map((shapeType) => ({ shapeType })),
