@@ -36,7 +36,7 @@ const SECTION_TEMPLATES: Record<
       elevationMm: 14 * INCH,
       hasInteriorBeams: true,
       structure: { beamSize: '2x8', beamStyle: 'flush' },
-      stairs: [{ edgeId: 'front', widthMm: 60 * INCH }],
+      stairs: [{ edgeId: 'leg_side', widthMm: 60 * INCH }],
     },
   ],
   gazebo: [
