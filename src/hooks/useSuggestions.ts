@@ -12,7 +12,7 @@ import { useDeckModel } from './useDeckModel';
 import { useProject } from './useProject';
 
 /** How long the list waits for prices, so that it usually appears already sorted by them. */
-const PRICING_TIMEOUT_MS = 400;
+const PRICING_TIMEOUT_MS = 600;
 
 interface SearchResult {
   /** In the order in which they were first shown. Undefined while the search runs. */

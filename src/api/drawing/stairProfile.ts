@@ -12,7 +12,6 @@ import { PIER_DIAMETER_MM } from '../model/footing';
 import type { Member } from '../model/member';
 import type { StairLayout } from '../model/stairs/stairLayout';
 import { getSection } from '../project/getSection';
-import type { Project } from '../project/projectSchema';
 import type { Section } from '../project/sectionSchema';
 import { MM_PER_INCH, type UnitSystem } from '../units/conversion';
 import { formatShortLength } from '../units/formatLength';
@@ -44,8 +43,13 @@ const DRAWN_PIER_DEPTH_MM = 4 * MM_PER_INCH;
 /** A taller flight is drawn smaller, so its label needs more room in model millimeters. */
 const LABEL_OFFSET_PER_RISE = 0.11;
 
+/** x runs down the flight from the deck's edge. */
+export function getProfileAxes({ opening }: StairLayout): LocalAxes {
+  return createLocalAxes(opening.start, getNormal(getDirection(opening.end, opening.start)));
+}
+
 /** `getSilhouette` takes a linear projection, so the origin is moved afterward. */
-function getSideSilhouette(member: Member, { origin, xAxis }: LocalAxes): Point[] {
+export function getSideSilhouette(member: Member, { origin, xAxis }: LocalAxes): Point[] {
   const silhouette = getSilhouette(member, (point) => ({
     x: getDotProduct(point, xAxis),
     y: -point.z,
@@ -94,7 +98,7 @@ function createPierLayer({ footings }: StairLayout, axes: LocalAxes): DrawingLay
 
 /** The lower level's boards, or the ground and the concrete pad. */
 function createLandingLayers(
-  project: Project,
+  project: DrawingSource['project'],
   stair: StairLayout,
   axes: LocalAxes,
 ): DrawingLayer[] {
@@ -174,8 +178,8 @@ function createStringerLabel(
 export function drawStairProfile(source: DrawingSource, stair: StairLayout): Drawing {
   const { project, model, t } = source;
   const { units } = project;
-  const { stairId, opening } = stair;
-  const axes = createLocalAxes(opening.start, getNormal(getDirection(opening.end, opening.start)));
+  const { stairId } = stair;
+  const axes = getProfileAxes(stair);
   const isDrawn = (member: Member): boolean =>
     member.stairId === stairId && PROFILE_TYPES.has(member.type);
   const getPolygon = (member: Member): Point[] => getSideSilhouette(member, axes);

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { useDeferredValue, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,6 +22,8 @@ export function ChecksCard({ ref, checks }: ChecksCardProps): ReactElement {
   const { t } = useTranslation();
   const { units } = useProject().project;
   const { openCheck } = useOpenCheck();
+  // The result bar shows an edit's outcome first; this list follows in the next render.
+  const deferredChecks = useDeferredValue(checks);
   const itemStyle = [styles.item, { borderColor: useColors().border }];
   return (
     <View ref={ref} collapsable={false}>
@@ -30,7 +32,7 @@ export function ChecksCard({ ref, checks }: ChecksCardProps): ReactElement {
           {t('structure.checks.note')}
         </AppText>
         <View role="list" style={styles.list}>
-          {sortBySeverity(checks).map((check) => (
+          {sortBySeverity(deferredChecks).map((check) => (
             <View key={check.messageKey} style={itemStyle}>
               <CheckRow check={check} units={units} />
               {hasRemedies(check) && (

@@ -7,7 +7,7 @@ import { Sheet } from '../common/Sheet';
 import { CheckRow } from './CheckRow';
 import { SuggestionList } from './SuggestionList';
 
-/** The tab's open check, if it has one, with the ways to clear it. */
+/** The tab's open check, if it has one, with the ways to clear it. It closes once the check passes. */
 export function FixesSheet(): ReactElement | null {
   const { t } = useTranslation();
   const { units } = useProject().project;
@@ -16,7 +16,7 @@ export function FixesSheet(): ReactElement | null {
   return (
     <Sheet title={t('suggestions.title')} onClose={closeCheck}>
       <CheckRow check={check} units={units} />
-      <SuggestionList check={check} onApplied={closeCheck} />
+      <SuggestionList check={check} />
     </Sheet>
   );
 }

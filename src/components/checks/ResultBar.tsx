@@ -29,9 +29,12 @@ function selectMainCheck(checks: readonly Check[]): Check {
   );
 }
 
+/** Counts the problems, or the passes when there are none. */
 function describeStatusCounts(checks: readonly Check[], t: Translator): string {
+  const problems = checks.filter(({ status }) => status !== 'pass');
+  if (problems.length === 0) return t('structure.checks.counts.pass', { count: checks.length });
   return STATUSES_BY_SEVERITY.flatMap((status) => {
-    const count = checks.filter((check) => check.status === status).length;
+    const count = problems.filter((check) => check.status === status).length;
     return count > 0 ? [t(`structure.checks.counts.${status}`, { count })] : [];
   }).join(' · ');
 }
@@ -44,7 +47,11 @@ export function ResultBar({ checks, onViewChecks }: ResultBarProps): ReactElemen
   const check = selectMainCheck(checks);
   const { status, comparison } = check;
   const { title, actual, allowable } = describeCheck(check, t, useProject().project.units);
-  const limit = comparison && t(`structure.checks.${comparison.bound}`, { allowable });
+  const details = [
+    comparison && t(`structure.checks.${comparison.bound}`, { allowable }),
+    check.isEstimate && t('structure.checks.estimate'),
+    describeStatusCounts(checks, t),
+  ];
   const isFixable = hasRemedies(check);
   return (
     <Touchable
@@ -60,7 +67,7 @@ export function ResultBar({ checks, onViewChecks }: ResultBarProps): ReactElemen
       <View style={styles.text}>
         <AppText variant="label">{actual ? `${title}: ${actual}` : title}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {[limit, describeStatusCounts(checks, t)].filter(Boolean).join(' · ')}
+          {details.filter(Boolean).join(' · ')}
         </AppText>
       </View>
       <AppText variant="bodyStrong" color={status}>

@@ -12,13 +12,8 @@ import { LoadingState } from '../common/LoadingState';
 import { SPACING, TOUCH_TARGET_SIZE } from '../common/theme';
 import { SuggestionRow } from './SuggestionRow';
 
-interface SuggestionListProps {
-  check: Check;
-  onApplied: () => void;
-}
-
 /** Rows never move on their own: prices that arrive late fill in, and a button sorts by them. */
-export function SuggestionList({ check, onApplied }: SuggestionListProps): ReactElement {
+export function SuggestionList({ check }: { check: Check }): ReactElement {
   const { t } = useTranslation();
   const { original, suggestions, pricedSuggestions, hasFailed, acceptSuggestion } =
     useSuggestions(check);
@@ -38,12 +33,10 @@ export function SuggestionList({ check, onApplied }: SuggestionListProps): React
           <SuggestionRow
             key={changes.join()}
             suggestion={suggestion}
+            originalModel={original.model}
             changes={changes}
             priceChangeCents={priced?.priceChangeCents}
-            onPress={() => {
-              acceptSuggestion(suggestion);
-              onApplied();
-            }}
+            onPress={() => acceptSuggestion(suggestion)}
           />
         );
       })}

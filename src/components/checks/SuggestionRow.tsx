@@ -3,18 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Translator } from '../../api/i18n/translator';
+import type { DeckModel } from '../../api/model/deckModel';
 import type { ModeledProject } from '../../api/suggestions/findSuggestions';
 import { formatMoney, type Currency } from '../../api/units/formatMoney';
 import { AppText } from '../common/AppText';
 import { ROW_STYLE } from '../common/RowLabel';
 import { RADIUS, SPACING, useColors } from '../common/theme';
 import { Touchable } from '../common/Touchable';
+import { keepLengthsTogether } from './keepLengthsTogether';
 
 /** Fixed, so that the text beside a price does not wrap again when the price arrives. */
 const PRICE_COLUMN_WIDTH = 108;
 
 interface SuggestionRowProps {
   suggestion: ModeledProject;
+  originalModel: DeckModel;
   changes: readonly string[];
   /** Undefined while it is being calculated. */
   priceChangeCents: number | undefined;
@@ -27,23 +30,36 @@ function describePriceChange(cents: number | undefined, currency: Currency, t: T
   return `${cents > 0 ? '+' : ''}${formatMoney(cents, currency)}`;
 }
 
+/** What the price does not say: the problems that remain, and a changed footing count. */
+function describeOutcome(
+  { checks, footings }: DeckModel,
+  originalModel: DeckModel,
+  t: Translator,
+): string {
+  const failureCount = checks.filter(({ status }) => status === 'fail').length;
+  const warningCount = checks.filter(({ status }) => status === 'warn').length;
+  return [
+    failureCount > 0
+      ? t('suggestions.remainingFailures', { count: failureCount })
+      : t('suggestions.noFailures'),
+    warningCount > 0 && t('structure.checks.counts.warn', { count: warningCount }),
+    footings.length !== originalModel.footings.length &&
+      t('suggestions.footingCount', { count: footings.length }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
 export function SuggestionRow({
   suggestion: { project, model },
+  originalModel,
   changes,
   priceChangeCents,
   onPress,
 }: SuggestionRowProps): ReactElement {
   const { t } = useTranslation();
   const price = describePriceChange(priceChangeCents, project.priceList.currency, t);
-  const failureCount = model.checks.filter(({ status }) => status === 'fail').length;
-  const warningCount = model.checks.filter(({ status }) => status === 'warn').length;
-  const outcome = [
-    failureCount > 0
-      ? t('suggestions.remainingFailures', { count: failureCount })
-      : t('suggestions.noFailures'),
-    ...(warningCount > 0 ? [t('structure.checks.counts.warn', { count: warningCount })] : []),
-    t('suggestions.footingCount', { count: model.footings.length }),
-  ].join(' · ');
+  const outcome = describeOutcome(model, originalModel, t);
   return (
     <Touchable
       aria-label={t('suggestions.applyFix', { changes: changes.join('. '), price })}
@@ -54,7 +70,7 @@ export function SuggestionRow({
       <View style={styles.changes}>
         {changes.map((change) => (
           <AppText key={change} variant="bodyStrong">
-            {change}
+            {keepLengthsTogether(change)}
           </AppText>
         ))}
         <AppText variant="caption" color="textSecondary">

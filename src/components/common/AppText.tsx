@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { MAX_FONT_SCALE, TEXT_STYLES, useColors, type ColorToken } from './theme';
@@ -8,7 +8,7 @@ interface AppTextProps extends TextProps {
   color?: ColorToken;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
   style,
@@ -24,6 +24,6 @@ export function AppText({
       {...textProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ figures: { fontVariant: ['tabular-nums'] } });

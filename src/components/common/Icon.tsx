@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useColors, type ColorToken } from './theme';
 
@@ -12,7 +12,11 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessible label. */
-export function Icon({ name, color = 'text', size = 24 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  color = 'text',
+  size = 24,
+}: IconProps): ReactElement {
   const colors = useColors();
   return <MaterialCommunityIcons aria-hidden name={name} color={colors[color]} size={size} />;
-}
+});

@@ -1,17 +1,30 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { AppText } from './AppText';
 import { SPACING, useColors } from './theme';
 
 interface TableRowProps {
   columnTitles: readonly string[];
+  /** Relative widths. */
+  columnWeights: readonly number[];
   /** Omit for the header row. */
   cells?: readonly string[];
 }
 
+function arePropsEqual(first: TableRowProps, second: TableRowProps): boolean {
+  return (['columnTitles', 'columnWeights', 'cells'] as const).every((key) =>
+    shallow(first[key], second[key]),
+  );
+}
+
 /** A short name, then right-aligned figures. A screen reader hears each with its column's title. */
-export function TableRow({ columnTitles, cells }: TableRowProps): ReactElement {
+export const TableRow = memo(function TableRow({
+  columnTitles,
+  columnWeights,
+  cells,
+}: TableRowProps): ReactElement {
   return (
     <View
       accessible
@@ -25,14 +38,14 @@ export function TableRow({ columnTitles, cells }: TableRowProps): ReactElement {
           key={index}
           variant={cells ? 'label' : 'caption'}
           color={cells ? 'text' : 'textSecondary'}
-          style={index === 0 ? styles.name : styles.figure}
+          style={[{ flex: columnWeights[index] }, index > 0 && styles.figure]}
         >
           {text}
         </AppText>
       ))}
     </View>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   row: {
@@ -42,6 +55,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   bodyRow: { borderTopWidth: 1 },
-  name: { flex: 1 },
-  figure: { flex: 2, textAlign: 'right' },
+  figure: { textAlign: 'right' },
 });

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
-
 import type { IconName } from '../common/Icon';
 import { CostScreen } from '../cost/CostScreen';
+import { ExportScreen } from '../export/ExportScreen';
 import { MaterialsScreen } from '../materials/MaterialsScreen';
 import { PlanScreen } from '../plan/PlanScreen';
 import { StairsScreen } from '../stairs/StairsScreen';
@@ -25,4 +25,5 @@ export const EDITOR_TABS: readonly EditorTab[] = [
   { name: 'Viewer', icon: 'cube-outline', component: ViewerScreen },
   { name: 'Materials', icon: 'clipboard-list-outline', component: MaterialsScreen },
   { name: 'Cost', icon: 'calculator-variant-outline', component: CostScreen },
+  { name: 'Export', icon: 'share-variant-outline', component: ExportScreen, isPremium: true },
 ];

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { groupBy } from '../../api/collections';
+import { describeBays } from '../../api/drawing/tapeMarks';
 import type { GuardBay } from '../../api/model/guards/guardRun';
 import type { UnitSystem } from '../../api/units/conversion';
-import { formatShortLength } from '../../api/units/formatLength';
 import { AppText } from '../common/AppText';
 import { RADIUS, SPACING, useColors } from '../common/theme';
 
@@ -15,41 +14,25 @@ interface BayMarksProps {
   units: UnitSystem;
 }
 
-/** The baluster count, gap and tape marks of each bay. Bays that read the same share an entry. */
+/** The baluster count, gap and tape marks of each bay. */
 export function BayMarks({ bays, units }: BayMarksProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const formatMark = (lengthMm: number): string => formatShortLength(lengthMm, units);
-  const entries = bays.map(({ balusterCount, openingMm, gapMm, balusterMarksMm }, index) => ({
-    number: index + 1,
-    summary: t('stairs.guards.baySummary', {
-      count: balusterCount,
-      opening: formatMark(openingMm),
-      gap: formatMark(gapMm),
-    }),
-    marks: balusterMarksMm.map(formatMark),
-  }));
-  const groups = groupBy(entries, ({ summary, marks }) => [summary, ...marks].join());
   return (
     <>
-      {[...groups.values()].map((group, groupIndex) => (
+      {describeBays(bays, t, units).map(({ title, summary, marks }) => (
         <View
-          key={groupIndex}
+          key={title}
           accessible
           role="group"
           style={[styles.bay, { borderColor: colors.border }]}
         >
-          <AppText variant="bodyStrong">
-            {t('stairs.guards.bays', {
-              count: group.length,
-              numbers: group.map(({ number }) => number).join(', '),
-            })}
-          </AppText>
+          <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="label" color="textSecondary">
-            {group[0].summary}
+            {summary}
           </AppText>
           <View style={styles.marks}>
-            {group[0].marks.map((mark, index) => (
+            {marks.map((mark, index) => (
               <AppText
                 key={index}
                 variant="label"

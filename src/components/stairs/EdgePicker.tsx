@@ -1,16 +1,18 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { drawEdgePlan, getEdgeSide, isEdgeBelowSection } from '../../api/drawing/edgePlan';
 import { listSectionEdges, type SectionEdge } from '../../api/drawing/sectionEdges';
 import type { Segment } from '../../api/geometry/segment';
 import { formatLength } from '../../api/units/formatLength';
-import { useDeckModel } from '../../hooks/useDeckModel';
+import { useDeferredDrawingSource } from '../../hooks/useDeferredDrawingSource';
 import { useDrawingHeight } from '../../hooks/useDrawingHeight';
 import { useProject } from '../../hooks/useProject';
 import { AppText } from '../common/AppText';
 import { createOptions } from '../common/field';
 import { PickerField } from '../common/PickerField';
+import { SPACING } from '../common/theme';
 import { DrawingView } from '../drawing/DrawingView';
 
 interface EdgePickerProps {
@@ -32,9 +34,9 @@ export function EdgePicker({
 }: EdgePickerProps): ReactElement {
   const { t } = useTranslation();
   const { project } = useProject();
-  const model = useDeckModel();
+  const source = useDeferredDrawingSource();
   const [isHouseEdgeTapped, setIsHouseEdgeTapped] = useState(false);
-  const drawing = useMemo(() => drawEdgePlan({ project, model, t }), [project, model, t]);
+  const drawing = useMemo(() => drawEdgePlan(source), [source]);
   const { sections, units } = project;
   const edges = listSectionEdges(sections);
   const openEdges = edges.filter(({ isHouseEdge }) => !isHouseEdge);
@@ -69,13 +71,15 @@ export function EdgePicker({
       >
         {isHouseEdgeTapped ? t('stairs.houseEdge') : instruction}
       </AppText>
-      <DrawingView
-        drawing={drawing}
-        height={useDrawingHeight()}
-        highlightedEdge={highlight}
-        edges={edges.filter((option) => !isEdgeBelowSection(option, project))}
-        onPressEdge={selectEdge}
-      />
+      <View style={styles.plan}>
+        <DrawingView
+          drawing={drawing}
+          height={useDrawingHeight()}
+          highlightedEdge={highlight}
+          edges={edges.filter((option) => !isEdgeBelowSection(option, project))}
+          onPressEdge={selectEdge}
+        />
+      </View>
       <PickerField
         label={t('stairs.edge')}
         value={selectedEdge}
@@ -85,3 +89,8 @@ export function EdgePicker({
     </>
   );
 }
+
+// DrawingView leaves a margin for dimensions, and this plan has none.
+const styles = StyleSheet.create({
+  plan: { marginVertical: -SPACING.xl, marginHorizontal: -SPACING.lg },
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findEdge, listSectionEdges } from '../../api/drawing/sectionEdges';
@@ -11,43 +11,15 @@ import { useProject } from '../../hooks/useProject';
 import { CheckedForm } from '../checks/CheckedForm';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Collapsible } from '../common/Collapsible';
-import { ConfirmDialog } from '../common/ConfirmDialog';
+import { RemoveButton } from '../common/RemoveButton';
 import { BayMarks } from './BayMarks';
 import { EdgePicker } from './EdgePicker';
 import { GuardRequiredNotice } from './GuardRequiredNotice';
 import { StairFieldsCard } from './StairFieldsCard';
 import { StairProfileCard } from './StairProfileCard';
 import { StringerMarksCard } from './StringerMarksCard';
-
-function RemoveStairButton({ stair }: { stair: Stair }): ReactElement {
-  const { t } = useTranslation();
-  const { project, editProject } = useProject();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const label = t('stairs.remove', { number: project.stairs.indexOf(stair) + 1 });
-  return (
-    <>
-      <Button
-        variant="text"
-        icon="trash-can-outline"
-        label={label}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmDialog
-          title={label}
-          message={t('stairs.removeMessage')}
-          confirmLabel={t('common.remove')}
-          isDestructive
-          onConfirm={() => editProject(removeStair(stair.id))}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
-    </>
-  );
-}
 
 interface StairViewProps {
   header: ReactNode;
@@ -92,6 +64,7 @@ export function StairView({ header, stair }: StairViewProps): ReactElement {
         ))
       )}
       {layout && <GuardRequiredNotice sectionId={stair.sectionId} />}
+      {/* A stair with no usable edge needs a new one before anything else. */}
       {edge && !edge.isHouseEdge ? [fieldsCard, locationCard] : [locationCard, fieldsCard]}
       {layout?.stringer && (
         <StringerMarksCard stringer={layout.stringer} stepMarks={layout.stepMarks} units={units} />
@@ -108,7 +81,11 @@ export function StairView({ header, stair }: StairViewProps): ReactElement {
           ))}
         </Card>
       )}
-      <RemoveStairButton stair={stair} />
+      <RemoveButton
+        label={t('stairs.remove', { number: project.stairs.indexOf(stair) + 1 })}
+        confirmMessage={t('stairs.removeMessage')}
+        onRemove={() => editProject(removeStair(stair.id))}
+      />
     </CheckedForm>
   );
 }

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { describeStringer } from '../../api/drawing/tapeMarks';
 import type { StepMark, StringerLayout } from '../../api/model/stairs/stairLayout';
 import type { UnitSystem } from '../../api/units/conversion';
-import { formatLength, formatShortLength } from '../../api/units/formatLength';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { TableRow } from '../common/TableRow';
 import { ValueRow } from '../common/ValueRow';
 
-const COLUMNS = ['step', 'rise', 'run', 'diagonal'] as const;
+const COLUMN_WEIGHTS = [1, 2, 2, 2];
 
 interface StringerMarksCardProps {
   stringer: StringerLayout;
@@ -24,38 +24,25 @@ export function StringerMarksCard({
   units,
 }: StringerMarksCardProps): ReactElement {
   const { t } = useTranslation();
-  const columnTitles = COLUMNS.map((column) => t(`stairs.marks.columns.${column}`));
-  const formatMark = (lengthMm: number): string => formatShortLength(lengthMm, units);
-  const [topSeatBack, topSeatFront] = stringer.profile;
+  const { facts, columnTitles, rows } = describeStringer(stringer, stepMarks, t, units);
   return (
     <Card title={t('stairs.marks.title')}>
-      <ValueRow label={t('stairs.marks.stringerCount')} value={String(stringer.count)} />
-      <ValueRow
-        label={t('stairs.marks.cutLength')}
-        value={formatLength(stringer.cutLengthMm, units)}
-      />
-      <ValueRow label={t('stairs.marks.bottomRise')} value={formatMark(stringer.bottomRiseMm)} />
-      <ValueRow
-        label={t('stairs.marks.topRun')}
-        value={formatMark(topSeatFront.x - topSeatBack.x)}
-      />
+      {facts.map(([label, value]) => (
+        <ValueRow key={label} label={label} value={value} />
+      ))}
       <AppText variant="caption" color="textSecondary">
         {t('stairs.marks.note')}
       </AppText>
       <View>
-        <TableRow columnTitles={columnTitles} />
-        {stepMarks.map(({ riseMm, runMm, diagonalMm }, index) => {
-          // The rim is the top riser, so the stringer has no notch for it.
-          const diagonal =
-            index === stepMarks.length - 1 ? t('stairs.marks.deck') : formatMark(diagonalMm);
-          return (
-            <TableRow
-              key={index}
-              columnTitles={columnTitles}
-              cells={[String(index + 1), formatMark(riseMm), formatMark(runMm), diagonal]}
-            />
-          );
-        })}
+        <TableRow columnTitles={columnTitles} columnWeights={COLUMN_WEIGHTS} />
+        {rows.map((cells, index) => (
+          <TableRow
+            key={index}
+            columnTitles={columnTitles}
+            columnWeights={COLUMN_WEIGHTS}
+            cells={cells}
+          />
+        ))}
       </View>
     </Card>
   );

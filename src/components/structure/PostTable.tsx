@@ -20,6 +20,7 @@ import { SPACING } from '../common/theme';
 import { ValueRow } from '../common/ValueRow';
 
 const COLUMNS = ['mark', 'fromLeft', 'fromBack', 'load'] as const;
+const COLUMN_WEIGHTS = [4, 10, 10, 7];
 
 function listColumnTitles(t: Translator): string[] {
   return COLUMNS.map((column) => t(`structure.posts.columns.${column}`));
@@ -75,7 +76,7 @@ export function PostTableHeader({
       <AppText variant="caption" color="textSecondary">
         {t('structure.posts.note')}
       </AppText>
-      <TableRow columnTitles={listColumnTitles(t)} />
+      <TableRow columnTitles={listColumnTitles(t)} columnWeights={COLUMN_WEIGHTS} />
     </Card>
   );
 }
@@ -93,6 +94,7 @@ export function PostTableRow({ footing, units, isLast }: PostTableRowProps): Rea
     <Card style={[styles.openTop, isLast ? styles.lastRow : styles.openBottom]}>
       <TableRow
         columnTitles={listColumnTitles(t)}
+        columnWeights={COLUMN_WEIGHTS}
         cells={[
           mark,
           formatLength(offsetMm.x, units),

@@ -1,29 +1,17 @@
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { listScheduledFootings } from '../../api/drawing/footingSchedule';
 import { useDeckModel } from '../../hooks/useDeckModel';
-import { useDrawing } from '../../hooks/useDrawing';
-import { useDrawingHeight } from '../../hooks/useDrawingHeight';
 import { useProject } from '../../hooks/useProject';
 import { CheckedForm } from '../checks/CheckedForm';
 import { FixesSheet } from '../checks/FixesSheet';
 import { SectionSelector } from '../checks/SectionSelector';
-import { Card } from '../common/Card';
-import { DrawingView } from '../drawing/DrawingView';
 import { getCheckTab } from '../navigation/getCheckTab';
 import { DeckingCard } from './DeckingCard';
 import { FramingCard } from './FramingCard';
+import { FramingPlanCard } from './FramingPlanCard';
 import { PostTableHeader, PostTableRow } from './PostTable';
 import { SupportCard } from './SupportCard';
-
-function FramingPlan(): ReactElement {
-  return (
-    <Card style={styles.plan}>
-      <DrawingView drawing={useDrawing('framing')} height={useDrawingHeight()} />
-    </Card>
-  );
-}
 
 export function StructureScreen(): ReactElement {
   const { project, selectedSection, editProject } = useProject();
@@ -44,7 +32,7 @@ export function StructureScreen(): ReactElement {
         }}
       >
         <SectionSelector checks={checks} />
-        <FramingPlan />
+        <FramingPlanCard />
         {/* The key discards text that a field refused on another level. */}
         <Fragment key={selectedSection.id}>
           <FramingCard />
@@ -61,5 +49,3 @@ export function StructureScreen(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ plan: { padding: 0 } });

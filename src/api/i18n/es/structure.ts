@@ -101,8 +101,8 @@ export const structure: typeof english = {
     note: 'Según el IRC 2021. Confírmelas con un ingeniero y con su inspector de obras.',
     status: { pass: 'Cumple', warn: 'Aviso', fail: 'No cumple' },
     counts: {
-      pass_one: '{{count}} cumple',
-      pass_other: '{{count}} cumplen',
+      pass_one: '{{count}} revisión cumple',
+      pass_other: '{{count}} revisiones cumplen',
       warn_one: '{{count}} aviso',
       warn_other: '{{count}} avisos',
       fail_one: '{{count}} no cumple',
