@@ -1,4 +1,5 @@
 // The wording of the estimate, shared by screens, documents and CSV files.
+import { groupBy } from '../collections';
 import type { Translator } from '../i18n/translator';
 import { HARDWARE_PACKAGING } from '../pricing/hardwareItems';
 import type { Item } from '../pricing/itemPrices';
@@ -119,4 +120,16 @@ export function describeOffcut(
   return isLessThan(offcutMm, KERF_MM)
     ? t('items.cut.noOffcut')
     : t('items.cut.offcut', { length: formatShortLength(offcutMm, units) });
+}
+
+/** The pieces of one board, such as `2 × J1`, with their lengths. */
+export function describePatternCuts(
+  { slots }: StockPattern,
+  t: Translator,
+  units: UnitSystem,
+): { label: string; length: string }[] {
+  return [...groupBy(slots, ({ mark }) => mark)].map(([mark, markSlots]) => ({
+    label: `${markSlots.length} × ${mark}`,
+    length: describeSlotLength(markSlots[0], t, units),
+  }));
 }

@@ -38,3 +38,11 @@ export interface Check {
 export function isWithinBound({ actualMm, allowableMm, bound }: CheckComparison): boolean {
   return bound === 'maximum' ? isAtMost(actualMm, allowableMm) : isAtLeast(actualMm, allowableMm);
 }
+
+export const STATUSES_BY_SEVERITY: readonly CheckStatus[] = ['fail', 'warn', 'pass'];
+
+export function sortBySeverity(checks: readonly Check[]): Check[] {
+  return STATUSES_BY_SEVERITY.flatMap((status) =>
+    checks.filter((check) => check.status === status),
+  );
+}

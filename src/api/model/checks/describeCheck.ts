@@ -45,3 +45,10 @@ export function describeCheck(
     allowable: comparison && String(texts.allowableMm),
   };
 }
+
+/** Such as `2021 IRC R507.6`, `DCA 6` or `Trade practice`. */
+export function describeCheckSource({ codeSection }: Check, t: Translator): string {
+  if (codeSection === null) return t('structure.checks.tradePractice');
+  const isIrcSection = /^R\d/.test(codeSection);
+  return isIrcSection ? t('structure.checks.ircSection', { codeSection }) : codeSection;
+}

@@ -15,9 +15,9 @@ import { convertSegmentToPlan, convertToPlan } from '../zones/zone';
 /** R507.9.1.1. */
 export const MIN_LEDGER_SIZE = '2x8';
 /** R507.9.2: four 750 lb tension devices. */
-const LATERAL_TIE_COUNT = 4;
+export const LATERAL_TIE_COUNT = 4;
 /** Each piece has a pair of fasteners 4 in from each end, and single ones at the spacing between. */
-const FASTENER_END_DISTANCE_MM = 4 * MM_PER_INCH;
+export const FASTENER_END_DISTANCE_MM = 4 * MM_PER_INCH;
 const EXTRA_END_FASTENER_COUNT = 3;
 /** Prices a ledger whose joist span is outside the table, and whose check therefore fails. */
 const UNTABULATED_SPACING_MM = 6 * MM_PER_INCH;
