@@ -1,4 +1,10 @@
-import type { FilePicker, GlSnapshotService, Services, ShareService } from '../src/api/services';
+import type {
+  FilePicker,
+  GlSnapshotService,
+  PrintService,
+  Services,
+  ShareService,
+} from '../src/api/services';
 import { createDevServices } from './devServices';
 import { createFakeFiles, type FakeFiles } from './fakes/fakeFiles';
 
@@ -22,11 +28,27 @@ const glSnapshot: GlSnapshotService = {
   },
 };
 
-/** A download stands in for the share sheet. */
+/** A web page cannot make a PDF, so the file holds the HTML that `openPrintPreview` shows. */
+const print: PrintService = { printToPdf: async ({ html }) => new TextEncoder().encode(html) };
+
+/** Opens the pages in a new tab with the browser's print dialog, which can save them as a PDF. */
+function openPrintPreview(htmlBytes: Uint8Array): void {
+  const tab = window.open(
+    URL.createObjectURL(new Blob([htmlBytes.slice()], { type: 'text/html' })),
+  );
+  if (!tab) throw new Error('window.open was blocked');
+  tab.addEventListener('load', () => tab.print());
+}
+
+/** A download, or the print dialog for a PDF, stands in for the share sheet. */
 function createDownloadService(files: FakeFiles): ShareService {
   return {
     shareFile: async (uri, { mimeType }) => {
       const { fileName, bytes } = files.getFile(uri);
+      if (mimeType === 'application/pdf') {
+        openPrintPreview(bytes);
+        return;
+      }
       const href = URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType }));
       Object.assign(document.createElement('a'), { href, download: fileName }).click();
     },
@@ -66,6 +88,7 @@ export function setUpBrowserPreview(): Services {
     files,
     filePicker,
     glSnapshot,
+    print,
     share: createDownloadService(files),
     // `crypto.randomUUID` is missing when the preview is opened over plain HTTP from another device.
     ids: { createId: () => crypto.getRandomValues(new Uint32Array(4)).join('-') },

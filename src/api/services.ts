@@ -35,6 +35,18 @@ export interface ShareService {
   shareFile(uri: string, options: { mimeType: string; dialogTitle: string }): Promise<void>;
 }
 
+export interface PrintJob {
+  /** Self-contained, and already split into pages. */
+  html: string;
+  widthPt: number;
+  heightPt: number;
+}
+
+export interface PrintService {
+  /** Prints with no margins, and leaves no file behind. */
+  printToPdf(job: PrintJob): Promise<Uint8Array>;
+}
+
 export interface GlSnapshotService {
   /** Encodes the frame that was just drawn to `gl` and not yet presented. */
   capturePng(gl: WebGL2RenderingContext): Promise<Uint8Array>;
@@ -102,6 +114,7 @@ export interface Services {
   files: FileService;
   filePicker: FilePicker;
   share: ShareService;
+  print: PrintService;
   glSnapshot: GlSnapshotService;
   haptics: Haptics;
   clock: Clock;

@@ -17,6 +17,7 @@ export interface TestServices extends Services {
   files: FakeFiles;
   filePicker: { pickFile: jest.Mock };
   share: { shareFile: jest.Mock };
+  print: { printToPdf: jest.Mock };
   glSnapshot: { capturePng: jest.Mock };
   haptics: { playTick: jest.Mock };
   clock: { getDate: jest.Mock };
@@ -35,6 +36,7 @@ export function createTestServices(seed: AppSeed = {}): TestServices {
     files: createFakeFiles(),
     filePicker: { pickFile: jest.fn(async () => null) },
     share: { shareFile: jest.fn(async () => undefined) },
+    print: { printToPdf: jest.fn(async () => Uint8Array.of(37, 80, 68, 70)) },
     glSnapshot: { capturePng: jest.fn(async () => Uint8Array.of(137, 80, 78, 71)) },
     haptics: { playTick: jest.fn() },
     clock,

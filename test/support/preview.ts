@@ -22,8 +22,8 @@ function findChromiumPath(): string {
     process.env.CHROMIUM_PATH ??
     (process.env.PATH ?? '')
       .split(delimiter)
-      .flatMap((directory) => CHROMIUM_COMMANDS.map((command) => join(directory, command)))
-      .find((path) => existsSync(path));
+      .flatMap((directory: string) => CHROMIUM_COMMANDS.map((command) => join(directory, command)))
+      .find((path: string) => existsSync(path));
   if (!executablePath) throw new Error('Chromium is not on PATH, and CHROMIUM_PATH is not set');
   return executablePath;
 }

@@ -29,6 +29,8 @@ export type DrawingRole =
   | 'ledger'
   | 'splice'
   | 'lateral_tie'
+  | 'hardware'
+  | 'datum'
   | 'symbol'
   | 'failing';
 
@@ -101,7 +103,8 @@ export interface Drawing {
 }
 
 export interface DrawingSource {
-  project: Project;
+  /** Without its prices, so that no drawing or client document can show one. */
+  project: Omit<Project, 'priceList' | 'extraLines'>;
   model: DeckModel;
   t: Translator;
 }

@@ -76,7 +76,7 @@ function projectMembers(
 }
 
 /** The base and its pier as one outline. */
-function getFootingProfile(footing: Footing, axis: Point): Point[] {
+export function getFootingProfile(footing: Footing, axis: Point): Point[] {
   const { centerMm, diameterMm, depthMm, thicknessMm, pierTopMm } = footing;
   const centerX = getDotProduct(centerMm, axis);
   const pierRadiusMm = Math.min(PIER_DIAMETER_MM, diameterMm) / 2;

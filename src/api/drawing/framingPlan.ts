@@ -4,9 +4,17 @@ import { getDirection, getDistance, getNormal, movePoint, type Point } from '../
 import { getRings } from '../geometry/polygon';
 import type { Segment } from '../geometry/segment';
 import { LUMBER_THICKNESS_MM } from '../lumber/sizes';
+import type { Footing } from '../model/footing';
 import type { Member } from '../model/member';
 import { clearObstacles, createOverallDimensions } from './dimensions';
-import { createDrawing, createLayer, type Drawing, type DrawingSource } from './drawing';
+import {
+  createDrawing,
+  createLayer,
+  type Dimension,
+  type Drawing,
+  type DrawingLayer,
+  type DrawingSource,
+} from './drawing';
 import { createFrameDimensions } from './framingDimensions';
 import { createFramingLabels } from './framingLabels';
 import { createHouseLayer, getWallFootprint, getWallLines } from './houseWalls';
@@ -52,27 +60,51 @@ function listSpliceMarks(members: readonly Member[]): Segment[] {
     }));
 }
 
-function createTieSymbol({ x, y }: Point): Point[] {
+export function createDiamond({ x, y }: Point, radiusMm: number): Point[] {
   return [
-    { x, y: y - TIE_SYMBOL_RADIUS_MM },
-    { x: x + TIE_SYMBOL_RADIUS_MM, y },
-    { x, y: y + TIE_SYMBOL_RADIUS_MM },
-    { x: x - TIE_SYMBOL_RADIUS_MM, y },
+    { x, y: y - radiusMm },
+    { x: x + radiusMm, y },
+    { x, y: y + radiusMm },
+    { x: x - radiusMm, y },
+  ];
+}
+
+export function createFootingLayer(footings: readonly Footing[]): DrawingLayer {
+  return createLayer('footing', {
+    circles: footings.map(({ centerMm, diameterMm }) => ({
+      center: centerMm,
+      radiusMm: diameterMm / 2,
+    })),
+  });
+}
+
+/** Spans, post spacing and the overall size. */
+export function createFramingPlanDimensions({ project, model }: DrawingSource): Dimension[] {
+  const { sections, units } = project;
+  const walls = getWallLines(sections).map(getWallFootprint);
+  const obstacles = [...walls, ...model.stairs.map(({ footprint }) => footprint)];
+  return [
+    ...createFrameDimensions(model.frames, units).map((dimension) =>
+      clearObstacles(dimension, walls),
+    ),
+    ...createOverallDimensions(sections, units).map((dimension) =>
+      clearObstacles(dimension, obstacles),
+    ),
   ];
 }
 
 /** The frame and its footings from above, with the members of failing checks highlighted. */
 export function drawFramingPlan(source: DrawingSource): Drawing {
   const { project, model, t } = source;
-  const { sections, units } = project;
+  const { sections } = project;
   const walls = getWallLines(sections).map(getWallFootprint);
   const footings = [...model.footings, ...model.stairs.flatMap((stair) => stair.footings)];
   const failingMembers = listFailingMembers(model).filter(({ type }) => FRAME_TYPES.has(type));
   const tieSymbols = model.frames
     .flatMap(({ ledger }) => ledger?.lateralTiePoints ?? [])
-    .map(createTieSymbol);
+    .map((point) => createDiamond(point, TIE_SYMBOL_RADIUS_MM));
   const posts = model.members.filter(({ type }) => type === 'post');
-  const obstacles = [...walls, ...model.stairs.map(({ footprint }) => footprint)];
+
   return createDrawing({
     title: t('drawing.titles.framing'),
     summary: t('drawing.summaries.framing', {
@@ -83,26 +115,14 @@ export function drawFramingPlan(source: DrawingSource): Drawing {
     }),
     layers: [
       createHouseLayer(walls, sections),
-      createLayer('footing', {
-        circles: footings.map(({ centerMm, diameterMm }) => ({
-          center: centerMm,
-          radiusMm: diameterMm / 2,
-        })),
-      }),
+      createFootingLayer(footings),
       ...createMemberLayers(model.members, FRAME_LAYERS, getPlanSilhouette),
       createLayer('failing', { polygons: failingMembers.map(getPlanSilhouette) }),
       createLayer('symbol', { polygons: sections.flatMap(getRings) }),
       createLayer('splice', { lines: listSpliceMarks(model.members) }),
       createLayer('lateral_tie', { polygons: tieSymbols }),
     ],
-    dimensions: [
-      ...createFrameDimensions(model.frames, units).map((dimension) =>
-        clearObstacles(dimension, walls),
-      ),
-      ...createOverallDimensions(sections, units).map((dimension) =>
-        clearObstacles(dimension, obstacles),
-      ),
-    ],
+    dimensions: createFramingPlanDimensions(source),
     labels: createFramingLabels(source),
     protectedShapes: [...posts.map(getPlanSilhouette), ...tieSymbols],
   });

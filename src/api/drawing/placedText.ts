@@ -21,21 +21,35 @@ const TEXT_PADDING_EM = 0.5;
 const NARROW_CHARACTERS = ` '.,:·iljI`;
 const MEDIUM_CHARACTERS = `"-/()1frt`;
 const WIDE_CHARACTERS = 'mwMW@%';
-const CHARACTER_WIDTHS_EM = { narrow: 0.3, medium: 0.48, regular: 0.63, capital: 0.74, wide: 1 };
+const CHARACTER_WIDTHS_EM = {
+  narrow: 0.3,
+  medium: 0.48,
+  regular: 0.63,
+  capital: 0.74,
+  wide: 1,
+  symbol: 1.35,
+};
+/** Arrows, and after them other symbols, ideographs and emoji. */
+const FIRST_SYMBOL = '\u2190';
 
 function getCharacterWidthEm(character: string): number {
   if (NARROW_CHARACTERS.includes(character)) return CHARACTER_WIDTHS_EM.narrow;
   if (MEDIUM_CHARACTERS.includes(character)) return CHARACTER_WIDTHS_EM.medium;
   if (WIDE_CHARACTERS.includes(character)) return CHARACTER_WIDTHS_EM.wide;
-  const isCapital = character >= 'A' && character <= 'Z';
+  if (character >= FIRST_SYMBOL) return CHARACTER_WIDTHS_EM.symbol;
+  const isCapital = character !== character.toLowerCase();
   return isCapital ? CHARACTER_WIDTHS_EM.capital : CHARACTER_WIDTHS_EM.regular;
+}
+
+export function measureTextEm(content: string): number {
+  let widthEm = 0;
+  for (const character of content) widthEm += getCharacterWidthEm(character);
+  return widthEm;
 }
 
 /** The width of the text's box, padding included. */
 export function getTextWidthEm(content: string): number {
-  let widthEm = TEXT_PADDING_EM;
-  for (const character of content) widthEm += getCharacterWidthEm(character);
-  return widthEm;
+  return TEXT_PADDING_EM + measureTextEm(content);
 }
 
 export function placeText(

@@ -38,12 +38,16 @@ function listArrowLines(stair: StairLayout): Segment[] {
   ].map((start) => ({ start, end: tip }));
 }
 
+export function createPadLayer(stairs: readonly StairLayout[]): DrawingLayer {
+  return createLayer('concrete', {
+    polygons: stairs.flatMap(({ landingPad }) => (landingPad ? [landingPad.outline] : [])),
+  });
+}
+
 /** Each flight in plan: its landing pad, its treads and an arrow that points down it. */
 export function createStairLayers(stairs: readonly StairLayout[]): DrawingLayer[] {
   return [
-    createLayer('concrete', {
-      polygons: stairs.flatMap(({ landingPad }) => (landingPad ? [landingPad.outline] : [])),
-    }),
+    createPadLayer(stairs),
     createLayer('stair', {
       polygons: stairs.map(({ footprint }) => footprint),
       lines: stairs.flatMap(listTreadLines),

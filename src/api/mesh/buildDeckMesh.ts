@@ -81,10 +81,14 @@ function definePadSolid(pad: LandingPad): DeckSolid {
 }
 
 /** Every member, footing and landing pad, in its true size and position. */
-export function buildDeckMesh({ members, footings, stairs }: DeckModel): Mesh {
-  return buildMesh(DECK_LAYERS, [
+export function listDeckSolids({ members, footings, stairs }: DeckModel): DeckSolid[] {
+  return [
     ...members.map(defineMemberSolid),
     ...[...footings, ...stairs.flatMap((stair) => stair.footings)].flatMap(defineFootingSolids),
     ...stairs.flatMap(({ landingPad }) => (landingPad ? [definePadSolid(landingPad)] : [])),
-  ]);
+  ];
+}
+
+export function buildDeckMesh(model: DeckModel): Mesh {
+  return buildMesh(DECK_LAYERS, listDeckSolids(model));
 }

@@ -32,6 +32,8 @@ export const ROLE_STYLES: Record<DrawingRole, ShapeStyle> = {
   ledger: { fill: 'accent', stroke: 'accent', strokeWidth: 0.75 },
   splice: { stroke: 'text', strokeWidth: 1.5 },
   lateral_tie: { fill: 'primary' },
+  hardware: { fill: 'primarySoft', stroke: 'primary', strokeWidth: 1 },
+  datum: { fill: 'primary', stroke: 'primary', strokeWidth: 2 },
   symbol: { stroke: 'textSecondary', strokeWidth: 0.75 },
   failing: { fill: 'fail', stroke: 'fail', strokeWidth: 1.5 },
 };

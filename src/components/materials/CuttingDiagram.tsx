@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-
-import { groupBy } from '../../api/collections';
 import type { StockPattern } from '../../api/estimate/estimate';
-import { describeOffcut, describeSlotLength, describeStockLength } from '../../api/estimate/labels';
+import {
+  describeOffcut,
+  describePatternCuts,
+  describeStockLength,
+} from '../../api/estimate/labels';
 import { MM_PER_FOOT, type UnitSystem } from '../../api/units/conversion';
 import { AppText } from '../common/AppText';
 import { MAX_CONTENT_WIDTH, SPACING, useColors } from '../common/theme';
@@ -26,10 +28,7 @@ export function CuttingDiagram({ pattern, units }: CuttingDiagramProps): ReactEl
   const pointsPerMm = boardWidth / (pattern.stockLengthFt * MM_PER_FOOT);
   const stockLength = describeStockLength(pattern.stockLengthFt, t, units);
   const offcut = describeOffcut(pattern, t, units);
-  const cuts = [...groupBy(pattern.slots, ({ mark }) => mark)].map(([mark, slots]) => ({
-    label: `${slots.length} × ${mark}`,
-    length: describeSlotLength(slots[0], t, units),
-  }));
+  const cuts = describePatternCuts(pattern, t, units);
   const pieceColors = { backgroundColor: colors.accentSoft, borderColor: colors.accent };
 
   return (

@@ -1,1 +1,37 @@
-export const exports = {};
+export const exports = {
+  document: 'Document',
+  kinds: {
+    quote: {
+      title: 'Client quote',
+      hint: 'Drawings, scope, one total and signature lines. Extra costs are named; no cost or margin is shown.',
+    },
+    permit: { title: 'Permit set', hint: 'Scaled plans, details and code checks. No prices.' },
+    jobSite: { title: 'Job-site pack', hint: 'Footing layout, tape marks, cuts and what to buy.' },
+    cost: { title: 'Cost breakdown', hint: 'Every price and your margin, for your own records.' },
+    dxf: { title: 'DXF drawings', hint: 'Dimensioned plans and elevations, on layers.' },
+    obj: { title: 'OBJ model', hint: 'The 3D model and its MTL file, in one ZIP.' },
+    dae: { title: 'DAE model', hint: 'The 3D model as one COLLADA file.' },
+    cutList: { title: 'Cut list', hint: 'Every piece, as a CSV spreadsheet.' },
+    purchaseList: {
+      title: 'Purchase list',
+      hint: 'The order for your yard, as a CSV spreadsheet. No prices.',
+    },
+  },
+  fileType: 'File type',
+  groups: { pdf: 'PDF', cad: 'CAD', csv: 'CSV' },
+  options: 'Options',
+  ink: 'Printing',
+  inks: { normal: 'Normal', saving: 'Ink-saving' },
+  paper: 'Paper',
+  papers: { letter: 'Letter', a4: 'A4', tabloid: '11 × 17' },
+  language: 'Document language',
+  client: 'Client and site',
+  clientName: 'Client name',
+  siteAddress: 'Site address',
+  share: 'Export and share',
+  stages: { building: 'Preparing…', printing: 'Making the PDF…', sharing: 'Saving…' },
+  errors: {
+    build_failed: 'The file could not be made. Try again.',
+    print_timeout: 'Making the PDF took too long. Try again.',
+  },
+};

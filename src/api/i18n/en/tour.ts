@@ -128,11 +128,11 @@ export const tour = {
       },
       options: {
         title: 'Set it up for printing',
-        text: 'Pick the paper and the language. Ink-saving prints black lines with no fills.',
+        text: 'Scroll down to pick the paper and language and to enter the client. Ink-saving prints black lines with no fills.',
       },
       cad: {
         title: 'Export for other programs',
-        text: 'DXF has the dimensioned drawings, OBJ and DAE the 3D model, and CSV the lists.',
+        text: 'Tap CAD or CSV at the top. DXF has the dimensioned drawings, OBJ and DAE the 3D model, and CSV the lists.',
       },
       share: {
         title: 'Share the file',

@@ -130,11 +130,11 @@ export const tour: typeof english = {
       },
       options: {
         title: 'Prepárelo para imprimir',
-        text: 'Elija el papel y el idioma. El ahorro de tinta imprime líneas negras sin rellenos.',
+        text: 'Más abajo, elija el papel y el idioma y escriba los datos del cliente. El ahorro de tinta imprime líneas negras sin rellenos.',
       },
       cad: {
         title: 'Exporte a otros programas',
-        text: 'DXF contiene los planos con medidas; OBJ y DAE, el modelo 3D; y CSV, las listas.',
+        text: 'Toque CAD o CSV arriba. DXF contiene los planos con medidas; OBJ y DAE, el modelo 3D; y CSV, las listas.',
       },
       share: {
         title: 'Comparta el archivo',

@@ -1,0 +1,111 @@
+import { drawDeckPlan } from '../../drawing/deckPlan';
+import type { DrawingSource } from '../../drawing/drawing';
+import { addCornerLabels, drawFootingPlan } from '../../drawing/footingPlan';
+import { drawFramingPlan } from '../../drawing/framingPlan';
+import type { PrintJob } from '../../services';
+import { formatLength } from '../../units/formatLength';
+import { createHeading, GUTTER_PT } from '../pdf/blocks';
+import { paginateBlocks } from '../pdf/paginate';
+import { createPrintJob } from '../pdf/printJob';
+import { translateSvg } from '../pdf/svg';
+import { createFactTable, type Fact } from '../pdf/table';
+import { createCheckTable } from './checkTables';
+import { joinPhrases, type DocumentContext } from './documentContext';
+import { createPageFooter, PAGE_MARGIN_PT } from './pageFooter';
+import { createCoverSheet } from './permitCover';
+import {
+  createDetailSheets,
+  createElevationSheets,
+  createPlanSheets,
+  type SheetArea,
+} from './permitSheets';
+import { createBeamSchedule, createEdgeSchedule, createFootingSchedule } from './schedules';
+import {
+  listConnectionFacts,
+  listFoundationFacts,
+  listFrameFacts,
+  listLumberFacts,
+  listSectionFacts,
+  listSurfaceFacts,
+} from './specifications';
+import { renderTitleBlocks, TITLE_BLOCK_WIDTH_PT, type PermitSheet } from './titleBlock';
+
+const SPAN_CHECK_CODES = [
+  'joist_span',
+  'joist_cantilever',
+  'beam_span',
+  'beam_cantilever',
+] as const;
+
+/** The governing value of each span check. */
+function listSpanFacts(source: DrawingSource): Fact[] {
+  const { project, model, t } = source;
+  return SPAN_CHECK_CODES.flatMap((code) =>
+    listSectionFacts(source, t(`checks.${code}.title`), ({ id }) => {
+      const comparison = model.checks.find(
+        (check) => check.code === code && check.sectionId === id,
+      )?.comparison;
+      return comparison ? formatLength(comparison.actualMm, project.units) : null;
+    }),
+  );
+}
+
+function createDrawingSheets(context: DocumentContext, area: SheetArea): PermitSheet[] {
+  const { t } = context;
+  const { units, sections } = context.project;
+  return [
+    ...createPlanSheets(area, addCornerLabels(drawDeckPlan(context), sections), units, (column) => [
+      createHeading(column, t('documents.surfaces')),
+      ...createFactTable(column, listSurfaceFacts(context)),
+      ...createEdgeSchedule(context, column),
+    ]),
+    ...createPlanSheets(area, drawFootingPlan(context), units, (column) => [
+      createHeading(column, t('structure.posts.title')),
+      ...createFactTable(column, listFoundationFacts(context)),
+      ...createFootingSchedule(context, column),
+    ]),
+    ...createPlanSheets(area, drawFramingPlan(context), units, (column) => [
+      createHeading(column, t('structure.framing'), t('documents.permit.framingNote')),
+      ...createFactTable(column, [
+        ...listLumberFacts(context),
+        ...listFrameFacts(context),
+        ...listSpanFacts(context),
+        ...listConnectionFacts(context),
+      ]),
+      ...createBeamSchedule(context, column),
+    ]),
+    ...createElevationSheets(context, area),
+    ...createDetailSheets(context, area),
+    ...paginateBlocks(createCheckTable(context, area), area.heightPt).map((content) => ({
+      title: t('structure.checks.title'),
+      content,
+    })),
+  ];
+}
+
+/** Landscape sheets at true scale, each with a title block. */
+export function renderPermitSet(context: DocumentContext): PrintJob {
+  const { project, paperSizePt, palette, language, t } = context;
+  const size = { width: paperSizePt.height, height: paperSizePt.width };
+  const column = { widthPt: size.width - 2 * PAGE_MARGIN_PT, palette };
+  const heightPt = size.height - 2 * PAGE_MARGIN_PT - createPageFooter(context, column).heightPt;
+  const titleBlockX = column.widthPt - TITLE_BLOCK_WIDTH_PT;
+  const area = { widthPt: titleBlockX - GUTTER_PT, heightPt, palette };
+  const drawingSheets = createDrawingSheets(context, area);
+  const sheets = [createCoverSheet(context, area, drawingSheets), ...drawingSheets];
+  const titleBlocks = renderTitleBlocks(context, sheets, heightPt);
+  const pages = sheets.map((sheet, index) => {
+    const svg = [
+      sheet.content.svg,
+      translateSvg(titleBlocks[index], titleBlockX, 0),
+      translateSvg(createPageFooter(context, column, index + 1, sheets.length).svg, 0, heightPt),
+    ].join('');
+    return translateSvg(svg, PAGE_MARGIN_PT, PAGE_MARGIN_PT);
+  });
+  return createPrintJob(
+    pages,
+    size,
+    joinPhrases([project.name, t('exports.kinds.permit.title')]),
+    language,
+  );
+}

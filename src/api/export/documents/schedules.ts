@@ -1,0 +1,198 @@
+// A plan leaves out a label that has no room, so these tables carry every mark and position.
+import { findMinBy, groupBy } from '../../collections';
+import type { DrawingSource } from '../../drawing/drawing';
+import { listSectionMembers } from '../../drawing/memberNotes';
+import { findNearestEdge } from '../../drawing/sectionEdges';
+import {
+  findFrameDiagonal,
+  getPositionKey,
+  listBaselines,
+  listMarkedCorners,
+  listMarkedEdges,
+  listMarkedFootings,
+  measureOffsets,
+  type Baseline,
+  type MarkedEdge,
+} from '../../drawing/siteLayout';
+import { getDistance, interpolatePoints, type Point } from '../../geometry/point';
+import { getRingSegments } from '../../geometry/polygon';
+import { getSegmentLength } from '../../geometry/segment';
+import type { GuardRun } from '../../model/guards/guardRun';
+import type { StairLayout } from '../../model/stairs/stairLayout';
+import { MM_PER_FOOT } from '../../units/conversion';
+import { formatLength, formatShortLength } from '../../units/formatLength';
+import { formatLoad } from '../../units/formatLoad';
+import { isAtMost } from '../../units/tolerance';
+import { listColumnTitles } from '../columnTitles';
+import { createHeading, type PageBlock, type PageColumn } from '../pdf/blocks';
+import { createTable, type PdfTableRow } from '../pdf/table';
+import { getStairName, joinPhrases, listLevelName } from './documentContext';
+
+/** A pocket tape reads in inches. A layout that needs a longer one is given in feet and inches. */
+const POCKET_TAPE_LENGTH_MM = 30 * MM_PER_FOOT;
+
+export function describeBaselines(source: DrawingSource): string {
+  const { project, t } = source;
+  const corners = listMarkedCorners(project.sections);
+  const getCornerMark = (point: Point): string =>
+    findMinBy(corners, (corner) => getDistance(corner.point, point))?.mark ?? '';
+  const sentences = listBaselines(source).map(({ start, end, startMark, endMark, isLedger }) =>
+    t(isLedger ? 'documents.layout.ledgerBaseline' : 'documents.layout.frameBaseline', {
+      startMark,
+      endMark,
+      startCorner: getCornerMark(start),
+      endCorner: getCornerMark(end),
+      length: formatLength(getDistance(start, end), project.units),
+    }),
+  );
+  return [...sentences, t('documents.layout.offsetNote')].join(' ');
+}
+
+/** Offsets and diagonals of every footing and corner. */
+export function createLayoutSchedule(source: DrawingSource, column: PageColumn): PageBlock[] {
+  const { project, model, t } = source;
+  const { sections, units } = project;
+  const baselines = listBaselines(source);
+  const diagonal = findFrameDiagonal(source);
+  const formatMark = isAtMost(diagonal.fromStartMm, POCKET_TAPE_LENGTH_MM)
+    ? formatShortLength
+    : formatLength;
+  function createRow(mark: string, point: Point): PdfTableRow {
+    const { baseline, alongMm, outMm, fromStartMm, fromEndMm } = measureOffsets(point, baselines);
+    return {
+      cells: [
+        mark,
+        formatEnds(baseline),
+        ...[alongMm, outMm, fromStartMm, fromEndMm].map((lengthMm) => formatMark(lengthMm, units)),
+      ],
+    };
+  }
+  const diagonalNote = t('documents.layout.diagonal', {
+    startMark: diagonal.baseline.startMark,
+    corner: diagonal.mark,
+    length: formatMark(diagonal.fromStartMm, units),
+  });
+  return [
+    createHeading(
+      column,
+      t('documents.layout.title'),
+      `${describeBaselines(source)} ${t('documents.layout.diagonalNote')}`,
+    ),
+    ...createTable(column, {
+      titles: listColumnTitles(t, ['mark', 'baseline', 'along', 'out', 'fromStart', 'fromEnd']),
+      numericColumns: [2, 3, 4, 5],
+      rows: [
+        { kind: 'group', cells: [t('documents.layout.footingCenters')] },
+        ...listMarkedFootings(model).map(({ mark, centerMm }) => createRow(mark, centerMm)),
+        { kind: 'group', cells: [t('documents.layout.corners')] },
+        ...listMarkedCorners(sections).map(({ mark, point }) => createRow(mark, point)),
+        { kind: 'total', cells: [diagonalNote] },
+      ],
+    }),
+  ];
+}
+
+/** `A–B` or `C1–C2`. */
+export function formatEnds({ startMark, endMark }: Baseline | MarkedEdge): string {
+  return `${startMark}–${endMark}`;
+}
+
+export function createFootingSchedule(source: DrawingSource, column: PageColumn): PageBlock[] {
+  const { project, model, t } = source;
+  const { units } = project;
+  const baselines = listBaselines(source);
+  const rows = listMarkedFootings(model).map(({ mark, centerMm, diameterMm, depthMm, loadLb }) => {
+    const { baseline, alongMm, outMm } = measureOffsets(centerMm, baselines);
+    return {
+      cells: [
+        baselines.length > 1 ? `${mark} (${baseline.startMark})` : mark,
+        formatLength(alongMm, units),
+        formatLength(outMm, units),
+        formatShortLength(diameterMm, units),
+        formatShortLength(depthMm, units),
+        formatLoad(loadLb, units),
+      ],
+    };
+  });
+  return [
+    createHeading(column, t('documents.schedules.footings'), describeBaselines(source)),
+    ...createTable(column, {
+      titles: listColumnTitles(t, ['mark', 'along', 'out', 'diameter', 'depth', 'load']),
+      numericColumns: [1, 2, 3, 4, 5],
+      rows,
+    }),
+  ];
+}
+
+export function createEdgeSchedule(source: DrawingSource, column: PageColumn): PageBlock[] {
+  const { project, model, t } = source;
+  const rows = listMarkedEdges(project.sections).map((edge) => {
+    const isOnEdge = ({ sectionId, edgeId }: GuardRun | StairLayout): boolean =>
+      sectionId === edge.sectionId && edgeId === edge.id;
+    const notes = [
+      ...listLevelName(source, edge.sectionId),
+      ...(edge.isHouseEdge ? [t('drawing.house')] : []),
+      ...(model.guardRuns.some(isOnEdge) ? [t('stairs.guards.title')] : []),
+      ...model.stairs
+        .filter(isOnEdge)
+        .map(
+          (stair) =>
+            `${getStairName(source, stair.stairId)}: ${describeStairOffset(source, stair, edge)}`,
+        ),
+    ];
+    return {
+      cells: [formatEnds(edge), formatLength(edge.lengthMm, project.units), joinPhrases(notes)],
+    };
+  });
+  return [
+    createHeading(column, t('documents.schedules.edges')),
+    ...createTable(column, { titles: listColumnTitles(t, ['edge', 'length', 'notes']), rows }),
+  ];
+}
+
+function describeStairOffset(
+  { project, t }: DrawingSource,
+  { offsetMm }: StairLayout,
+  { startMark }: MarkedEdge,
+): string {
+  return t('documents.schedules.stairOffset', {
+    offset: formatLength(offsetMm, project.units),
+    corner: startMark,
+  });
+}
+
+export function createBeamSchedule(
+  { project, model, t }: DrawingSource,
+  column: PageColumn,
+): PageBlock[] {
+  const { units } = project;
+  const marksByPosition = new Map(
+    listMarkedFootings(model).map(({ centerMm, mark }) => [getPositionKey(centerMm), mark]),
+  );
+  const rows = model.frames.flatMap(({ beamLines }, index) => {
+    const piecesByBeam = groupBy(
+      listSectionMembers(model, project.sections[index], 'beam'),
+      ({ startMm, endMm }) => findNearestEdge(beamLines, interpolatePoints(startMm, endMm, 0.5)),
+    );
+    return beamLines.map((beam) => {
+      const spansMm = getRingSegments(beam.postCenters).slice(0, -1).map(getSegmentLength);
+      const pieces = [...groupBy(piecesByBeam.get(beam) ?? [], ({ mark }) => mark)];
+      return {
+        cells: [
+          beam.postCenters.map((center) => marksByPosition.get(getPositionKey(center))).join(', '),
+          pieces.map(([mark, { length }]) => `${length} × ${mark}`).join(', '),
+          formatLength(getSegmentLength(beam), units),
+          formatLength(Math.max(0, ...spansMm), units),
+        ],
+      };
+    });
+  });
+  return [
+    createHeading(column, t('documents.schedules.beams'), t('documents.schedules.beamsNote')),
+    ...createTable(column, {
+      titles: listColumnTitles(t, ['bearsOn', 'pieces', 'length', 'maxSpan']),
+      numericColumns: [2, 3],
+      rows,
+    }),
+  ];
+}
