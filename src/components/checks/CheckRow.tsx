@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
-import type { Translator } from '../../api/i18n/translator';
 import type { Check } from '../../api/model/checks/check';
-import { describeCheck } from '../../api/model/checks/describeCheck';
+import { describeCheck, describeCheckSource } from '../../api/model/checks/describeCheck';
 import type { UnitSystem } from '../../api/units/conversion';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -17,15 +16,6 @@ import { UtilizationBar } from './UtilizationBar';
 interface CheckRowProps {
   check: Check;
   units: UnitSystem;
-}
-
-const IRC_SECTION_PATTERN = /^R\d/;
-
-function describeSource({ codeSection }: Check, t: Translator): string {
-  if (codeSection === null) return t('structure.checks.tradePractice');
-  return IRC_SECTION_PATTERN.test(codeSection)
-    ? t('structure.checks.ircSection', { codeSection })
-    : codeSection;
 }
 
 /** Every rebuild of the model creates new checks, and most of them read as they did before. */
@@ -82,7 +72,7 @@ export const CheckRow = memo(function CheckRow({ check, units }: CheckRowProps):
       </AppText>
       <View style={styles.line}>
         <AppText variant="caption" color="textSecondary">
-          {describeSource(check, t)}
+          {describeCheckSource(check, t)}
         </AppText>
         {isEstimate && <Badge label={t('structure.checks.estimate')} color="accent" />}
       </View>

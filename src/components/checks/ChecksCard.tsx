@@ -2,14 +2,14 @@ import { useDeferredValue, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Check } from '../../api/model/checks/check';
+import { sortBySeverity, type Check } from '../../api/model/checks/check';
 import { useOpenCheck } from '../../hooks/useOpenCheck';
 import { useProject } from '../../hooks/useProject';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { SPACING, useColors } from '../common/theme';
-import { hasRemedies, sortBySeverity } from './checkList';
+import { hasRemedies } from './checkList';
 import { CheckRow } from './CheckRow';
 
 interface ChecksCardProps {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Translator } from '../../api/i18n/translator';
-import type { Check } from '../../api/model/checks/check';
+import { sortBySeverity, STATUSES_BY_SEVERITY, type Check } from '../../api/model/checks/check';
 import { describeCheck } from '../../api/model/checks/describeCheck';
 import { useOpenCheck } from '../../hooks/useOpenCheck';
 import { useProject } from '../../hooks/useProject';
@@ -13,7 +13,7 @@ import { Icon } from '../common/Icon';
 import { ROW_STYLE } from '../common/RowLabel';
 import { SPACING, useColors } from '../common/theme';
 import { Touchable } from '../common/Touchable';
-import { hasRemedies, sortBySeverity, STATUSES_BY_SEVERITY } from './checkList';
+import { hasRemedies } from './checkList';
 
 interface ResultBarProps {
   /** At least one. */
