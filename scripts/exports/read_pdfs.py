@@ -49,7 +49,9 @@ def check_word_positions(sample):
             for text, (left, top, right, bottom) in words:
                 margin_pt = min(left, top, float(page.get("width")) - right, float(page.get("height")) - bottom)
                 assert margin_pt >= MIN_MARGIN_PT, (kind, number, text)
-            for (text, box), (other_text, other_box) in combinations(words, 2):
+            # Poppler overestimates the height of an emoji, whose font has no metrics.
+            measured_words = [(text, box) for text, box in words if re.search(r"\w", text)]
+            for (text, box), (other_text, other_box) in combinations(measured_words, 2):
                 if box[1] < other_box[3] and other_box[1] < box[3]:
                     assert get_overlap_pt(box, other_box) < WORD_OVERLAP_TOLERANCE_PT, (kind, number, text, other_text)
 

@@ -1,6 +1,7 @@
 import { addPoints, getDirection, getNormal, subtractPoints } from '../geometry/point';
-import { getRings } from '../geometry/polygon';
+import { getBounds, getRings } from '../geometry/polygon';
 import type { Section } from '../project/sectionSchema';
+import { isAtMost } from '../units/tolerance';
 import {
   createDrawing,
   createLayer,
@@ -37,20 +38,29 @@ export function addCornerLabels(plan: Drawing, sections: readonly Section[]): Dr
   return { ...plan, labels: [...plan.labels, ...createCornerLabels(sections)] };
 }
 
-function createFootingLabels(footings: readonly MarkedFooting[]): Label[] {
-  return footings.map(({ mark, centerMm, diameterMm }) => ({
-    text: mark,
-    anchor: centerMm,
-    standoffMm: diameterMm / 2,
-  }));
+/** The deck's marks are set toward its middle and the stairs' away from it, to keep them apart. */
+function createFootingLabels(
+  { project, model }: DrawingSource,
+  footings: readonly MarkedFooting[],
+): Label[] {
+  const { minX, minY, maxX, maxY } = getBounds(project.sections.flatMap(({ outline }) => outline));
+  return footings.map(({ mark, centerMm, diameterMm }, index) => {
+    const sign = index < model.footings.length ? 1 : -1;
+    const preferredSide = {
+      x: isAtMost(centerMm.x, (minX + maxX) / 2) ? sign : -sign,
+      y: isAtMost(centerMm.y, (minY + maxY) / 2) ? sign : -sign,
+    };
+    return { text: mark, anchor: centerMm, standoffMm: diameterMm / 2, preferredSide };
+  });
 }
 
-function createDatumLabels({ start, end, startMark, endMark }: Baseline): Label[] {
+function createDatumLabels({ start, end, startMark, endMark, isLedger }: Baseline): Label[] {
   const direction = getDirection(start, end);
-  const inward = getNormal(direction);
+  // Behind a ledger is the house, and inside a freestanding frame's corners are its footings.
+  const side = getNormal(isLedger ? direction : getDirection(end, start));
   return [
-    { text: startMark, anchor: start, preferredSide: addPoints(inward, direction) },
-    { text: endMark, anchor: end, preferredSide: subtractPoints(inward, direction) },
+    { text: startMark, anchor: start, preferredSide: addPoints(side, direction) },
+    { text: endMark, anchor: end, preferredSide: subtractPoints(side, direction) },
   ].map((label) => ({ ...label, standoffMm: DATUM_RADIUS_MM }));
 }
 
@@ -85,7 +95,7 @@ export function drawFootingPlan(source: DrawingSource): Drawing {
     dimensions: createFramingPlanDimensions(source),
     labels: [
       ...baselines.flatMap(createDatumLabels),
-      ...createFootingLabels(footings),
+      ...createFootingLabels(source, footings),
       ...createCornerLabels(sections),
     ],
     protectedShapes: footings.map(({ centerMm, diameterMm }) =>

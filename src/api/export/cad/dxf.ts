@@ -2,6 +2,7 @@ import {
   BlockFlags,
   DxfWriter,
   LWPolylineFlags,
+  MTextAttachmentPoint,
   TextHorizontalAlignment,
   TextVerticalAlignment,
   Units,
@@ -145,7 +146,7 @@ function addNote(target: DxfTarget, topLeft: Point, heightMm: number, text: stri
     convertPoint(target, topLeft),
     heightMm / target.mmPerUnit,
     escapeMText(text),
-    selectLayer(target, TEXT_LAYER),
+    { ...selectLayer(target, TEXT_LAYER), attachmentPoint: MTextAttachmentPoint.TopLeft },
   );
 }
 

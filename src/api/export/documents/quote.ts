@@ -40,7 +40,7 @@ export interface Offer {
 }
 
 /** Of a page's height. */
-const ISOMETRIC_SHARE = 0.5;
+const MIN_ISOMETRIC_SHARE = 0.33;
 const MIN_PLAN_SHARE = 0.42;
 const SEPARATE_PLAN_SHARE = 0.75;
 const SIGNATURE_SPACE_PT = 34;
@@ -116,6 +116,35 @@ function createAcceptance(
   ]);
 }
 
+function getFreeHeightPt(pageHeightPt: number, blocks: readonly PageBlock[]): number {
+  return Math.floor(pageHeightPt - stackBlocks(blocks).heightPt - GUTTER_PT);
+}
+
+/** The 3D view takes the room that the total and the scope leave on the first page. */
+function createOpeningBlocks(
+  context: DocumentContext,
+  page: ReportLayout,
+  offer: Offer,
+  total: string,
+): PageBlock[] {
+  const { t } = context;
+  const blocks = [
+    createTotalPanel(context, page, total),
+    createHeading(page, t('documents.quote.scope')),
+    ...createFactTable(page, [
+      ...listSurfaceFacts(context),
+      ...listFrameFacts(context),
+      ...listFootingFacts(context),
+      ...offer.extraLabels.map((label): Fact => [t('documents.quote.alsoIncluded'), label]),
+    ]),
+  ];
+  const heightPt = Math.max(
+    getFreeHeightPt(page.firstHeightPt, blocks),
+    MIN_ISOMETRIC_SHARE * page.firstHeightPt,
+  );
+  return [createIsometricFigure(page, context, heightPt), ...blocks];
+}
+
 /** The plan takes the room that is left on the page that the client signs, unless that is too little. */
 function createClosingBlocks(
   context: DocumentContext,
@@ -129,7 +158,7 @@ function createClosingBlocks(
     createAcceptance(context, page, total),
   ];
   const closing = stackBlocks(blocks);
-  const freePt = page.heightPt - closing.heightPt - GUTTER_PT;
+  const freePt = getFreeHeightPt(page.heightPt, blocks);
   const planHeightPt =
     freePt >= MIN_PLAN_SHARE * page.heightPt ? freePt : SEPARATE_PLAN_SHARE * page.heightPt;
   return [
@@ -142,15 +171,7 @@ export function renderQuote(context: DocumentContext, offer: Offer): PrintJob {
   const { t } = context;
   const total = formatMoney(offer.totalCents, offer.currency);
   return renderReport(context, t('documents.quote.title'), (page) => [
-    createIsometricFigure(page, context, ISOMETRIC_SHARE * page.firstHeightPt),
-    createTotalPanel(context, page, total),
-    createHeading(page, t('documents.quote.scope')),
-    ...createFactTable(page, [
-      ...listSurfaceFacts(context),
-      ...listFrameFacts(context),
-      ...listFootingFacts(context),
-      ...offer.extraLabels.map((label): Fact => [t('documents.quote.alsoIncluded'), label]),
-    ]),
+    ...createOpeningBlocks(context, page, offer, total),
     ...createClosingBlocks(context, page, offer, total),
   ]);
 }

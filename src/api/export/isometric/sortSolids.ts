@@ -1,5 +1,6 @@
 // The painter's algorithm. Sorting by depth alone fails for long boards, so each two solids that
 // overlap on the page are ordered by a plane that separates them.
+import { findMinBy } from '../../collections';
 import type { Box } from '../../mesh/box';
 import type { MeshMaterial } from '../../mesh/materials';
 import { dotVectors, type Vector3 } from '../../mesh/vector3';
@@ -81,41 +82,63 @@ function isBehind(first: ProjectedSolid, second: ProjectedSolid, towardEye: Vect
     : dotVectors(other.normal, towardEye) < 0;
 }
 
+interface SolidNode {
+  solid: ProjectedSolid;
+  /** The solids that it hides part of, and that are yet to be painted. */
+  hiddenNodes: SolidNode[];
+  isPainted: boolean;
+}
+
+/** Sweeps across the page, so that only solids that share some of its width are compared. */
+function linkSolids(solids: readonly ProjectedSolid[], towardEye: Vector3): SolidNode[] {
+  const nodes = [...solids]
+    .sort((first, second) => first.pageExtentsMm[0].min - second.pageExtentsMm[0].min)
+    .map((solid): SolidNode => ({ solid, hiddenNodes: [], isPainted: false }));
+  nodes.forEach((node, index) => {
+    const rightMm = node.solid.pageExtentsMm[0].max;
+    for (let otherIndex = index + 1; otherIndex < nodes.length; otherIndex++) {
+      const other = nodes[otherIndex];
+      if (other.solid.pageExtentsMm[0].min >= rightMm) break;
+      if (!isOverlappingOnPage(node.solid, other.solid)) continue;
+      if (isBehind(node.solid, other.solid, towardEye)) other.hiddenNodes.push(node);
+      else node.hiddenNodes.push(other);
+    }
+  });
+  return nodes;
+}
+
+/** Seen from above, painting a tall solid over a low one that should hide it is the least wrong. */
+function getReorderCostMm({ solid, hiddenNodes }: SolidNode): number {
+  const hidden = hiddenNodes[hiddenNodes.length - 1].solid;
+  return hidden.memberType === 'stringer' ? Infinity : solid.boundsMm.max.y - hidden.boundsMm.max.y;
+}
+
 /** Orders the solids so that each is painted after those that it hides. */
 export function sortBackToFront(
   solids: readonly ProjectedSolid[],
   towardEye: Vector3,
 ): ProjectedSolid[] {
-  const sweep = [...solids].sort(
-    (first, second) => first.pageExtentsMm[0].min - second.pageExtentsMm[0].min,
-  );
-  const hiddenIndexes = sweep.map((): number[] => []);
-  sweep.forEach((solid, index) => {
-    const rightMm = solid.pageExtentsMm[0].max;
-    for (
-      let other = index + 1;
-      other < sweep.length && sweep[other].pageExtentsMm[0].min < rightMm;
-      other++
-    ) {
-      if (!isOverlappingOnPage(solid, sweep[other])) continue;
-      if (isBehind(solid, sweep[other], towardEye)) hiddenIndexes[other].push(index);
-      else hiddenIndexes[index].push(other);
-    }
-  });
-
-  // A depth-first search with its own stack, because a chain of solids can be thousands long.
   const ordered: ProjectedSolid[] = [];
-  const isVisited = sweep.map(() => false);
-  for (let root = 0; root < sweep.length; root++) {
-    const stack = isVisited[root] ? [] : [root];
+  // A depth-first search with its own stack, because a chain of solids can be thousands long.
+  for (const root of linkSolids(solids, towardEye)) {
+    const stack = root.isPainted ? [] : [root];
     while (stack.length > 0) {
-      const index = stack[stack.length - 1];
-      isVisited[index] = true;
-      const hiddenIndex = hiddenIndexes[index].pop();
-      if (hiddenIndex === undefined) {
-        ordered.push(sweep[index]);
+      const node = stack[stack.length - 1];
+      const hidden = node.hiddenNodes.at(-1);
+      if (!hidden) {
+        node.isPainted = true;
+        ordered.push(node.solid);
         stack.pop();
-      } else if (!isVisited[hiddenIndex]) stack.push(hiddenIndex);
+      } else if (hidden.isPainted) {
+        node.hiddenNodes.pop();
+      } else if (stack.includes(hidden)) {
+        // These solids hide one another in a cycle, so one link has to go.
+        const cheapest = findMinBy(stack.slice(stack.indexOf(hidden)), getReorderCostMm) ?? node;
+        cheapest.hiddenNodes.pop();
+        stack.length = stack.indexOf(cheapest) + 1;
+      } else {
+        stack.push(hidden);
+      }
     }
   }
   return ordered;
