@@ -107,6 +107,12 @@ export interface SubscriptionService {
   addChangeListener(listener: () => void): () => void;
 }
 
+/** Build settings. A link with no URL is not shown. */
+export interface LegalUrls {
+  privacyPolicy?: string;
+  termsOfUse?: string;
+}
+
 /** Everything that the app needs from the device. The entry point passes it to `App`. */
 export interface Services {
   storage: KeyValueStorage;
@@ -121,4 +127,5 @@ export interface Services {
   ids: IdGenerator;
   locale: DeviceLocale;
   subscription: SubscriptionService;
+  legalUrls: LegalUrls;
 }

@@ -38,3 +38,13 @@ test('a length typed with the symbol keys is still there after a reload', async 
   await page.getByText('Test deck').tap();
   expect(await page.getByLabel('Width', { exact: true }).inputValue()).toBe(`14'-6"`);
 });
+
+test('text typed into the middle of a dialog field stays in order', async () => {
+  const page = await openEditor();
+  await page.getByRole('tab', { name: 'Cost' }).tap();
+  await page.getByRole('button', { name: /^Add/ }).tap();
+  await page.getByLabel('Description').fill('permit');
+  await page.keyboard.press('Home');
+  await page.keyboard.type('City ');
+  expect(await page.getByLabel('Description').inputValue()).toBe('City permit');
+});

@@ -25,6 +25,8 @@ async function openViewerTab(initScript) {
     projects: [createTestProject(PROJECT_OPTIONS)],
     isPremium: true,
   });
+  // As on Hermes.
+  await page.addInitScript('delete globalThis.FinalizationRegistry');
   await page.addInitScript(initScript);
   await page.reload();
   await page.getByText('Test deck').tap();

@@ -42,6 +42,7 @@ export function createTestServices(seed: AppSeed = {}): TestServices {
     clock,
     ids: { createId: () => `id-${++idCount}` },
     locale: TEST_LOCALE,
+    legalUrls: {},
     subscription,
   };
 }

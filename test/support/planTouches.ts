@@ -10,6 +10,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { Viewport } from '../../src/api/drawing/viewport';
 import type { Touch } from '../../src/api/editor/gestureReducer';
+import { REFERENCE_SCALE } from '../../src/api/editor/zoomViewport';
 import { MM_PER_FOOT } from '../../src/api/units/conversion';
 import { performAction } from './renderApp';
 
@@ -30,7 +31,7 @@ export function getPlanViewport(): Viewport {
     {},
     ...StyleSheet.flatten(style).transform,
   );
-  return { x: -translateX, y: -translateY, scale: 1 / scale };
+  return { x: -translateX, y: -translateY, scale: REFERENCE_SCALE / scale };
 }
 
 /** A finger on a point of the plan. */

@@ -1,6 +1,7 @@
 // Real touch events on the plan's canvas in Chromium.
 import type { Page } from 'playwright-core';
 
+import { REFERENCE_SCALE } from '../../src/api/editor/zoomViewport';
 import type { Point } from '../../src/api/geometry/point';
 import { MM_PER_FOOT } from '../../src/api/units/conversion';
 
@@ -13,7 +14,7 @@ export async function readPlanViewport(page: Page): Promise<Point & { scale: num
   const { a, e, f } = await page
     .getByTestId('plan-scene')
     .evaluate((scene) => new DOMMatrix(getComputedStyle(scene).transform).inverse().toJSON());
-  return { x: canvasBox.x + e, y: canvasBox.y + f, scale: a };
+  return { x: canvasBox.x + e, y: canvasBox.y + f, scale: a * REFERENCE_SCALE };
 }
 
 export async function findPagePoint(page: Page, xFt: number, yFt: number): Promise<Point> {

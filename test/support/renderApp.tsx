@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, DeviceEventEmitter, type AppStateStatus } from 'react-native';
 
 import type { Project } from '../../src/api/project/projectSchema';
 import { App } from '../../src/App';
@@ -77,4 +77,9 @@ export async function setAppState(status: AppStateStatus): Promise<void> {
     for (const [index, [, listener]] of calls.entries())
       if (results[index].value.remove.mock.calls.length === 0) listener(status);
   });
+}
+
+/** Sends an event as the native side does, such as `hardwareBackPress` or `keyboardDidHide`. */
+export function emitDeviceEvent(eventName: string): Promise<void> {
+  return performAction(() => DeviceEventEmitter.emit(eventName, {}));
 }

@@ -5,6 +5,11 @@ import type { Point } from '../geometry/point';
 /** In points per millimeter: from about 200 m across a phone down to about half a meter. */
 const MIN_SCALE = 0.002;
 const MAX_SCALE = 0.8;
+/**
+ * View transforms are relative to this scale. Android discards a transform whose determinant is
+ * below 1e-5, which `MIN_SCALE` squared is.
+ */
+export const REFERENCE_SCALE = Math.sqrt(MIN_SCALE * MAX_SCALE);
 
 function getCentroid(touches: readonly Point[]): Point {
   'worklet';

@@ -5,6 +5,7 @@ import { filePicker } from './filePicker';
 import { files } from './files';
 import { glSnapshot } from './glSnapshot';
 import { haptics } from './haptics';
+import { legalUrls } from './legalUrls';
 import { getDeviceLocale } from './locale';
 import { print } from './print';
 import { share } from './share';
@@ -21,4 +22,5 @@ export const expoServices: Omit<Services, 'secureStorage' | 'subscription'> = {
   clock: { getDate: () => new Date() },
   ids: { createId: randomUUID },
   locale: getDeviceLocale(),
+  legalUrls,
 };

@@ -5,6 +5,7 @@ export interface PricingPhase {
   isFree: boolean;
   /** An ISO 8601 duration, such as `P1W`. */
   period: string;
+  /** Google Play reports 0 for a phase that does not recur, and for one that never ends. */
   cycleCount: number;
 }
 

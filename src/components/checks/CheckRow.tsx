@@ -10,7 +10,6 @@ import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { TONES } from '../common/Banner';
 import { SPACING } from '../common/theme';
-import { keepLengthsTogether } from './keepLengthsTogether';
 import { UtilizationBar } from './UtilizationBar';
 
 interface CheckRowProps {
@@ -67,9 +66,7 @@ export const CheckRow = memo(function CheckRow({ check, units }: CheckRowProps):
           <UtilizationBar comparison={comparison} status={status} />
         </>
       )}
-      <AppText variant={status === 'pass' ? 'caption' : 'body'}>
-        {keepLengthsTogether(message)}
-      </AppText>
+      <AppText variant={status === 'pass' ? 'caption' : 'body'}>{message}</AppText>
       <View style={styles.line}>
         <AppText variant="caption" color="textSecondary">
           {describeCheckSource(check, t)}

@@ -10,7 +10,6 @@ import { AppText } from '../common/AppText';
 import { ROW_STYLE } from '../common/RowLabel';
 import { RADIUS, SPACING, useColors } from '../common/theme';
 import { Touchable } from '../common/Touchable';
-import { keepLengthsTogether } from './keepLengthsTogether';
 
 /** Fixed, so that the text beside a price does not wrap again when the price arrives. */
 const PRICE_COLUMN_WIDTH = 108;
@@ -70,7 +69,7 @@ export function SuggestionRow({
       <View style={styles.changes}>
         {changes.map((change) => (
           <AppText key={change} variant="bodyStrong">
-            {keepLengthsTogether(change)}
+            {change}
           </AppText>
         ))}
         <AppText variant="caption" color="textSecondary">

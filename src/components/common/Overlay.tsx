@@ -1,5 +1,4 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
-import { useIsFocused } from '@react-navigation/native';
 import {
   createContext,
   use,
@@ -10,9 +9,10 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { useBackButton } from '../../hooks/useBackButton';
 import { KEYBOARD_BAR_HEIGHT, useColors } from './theme';
 import { Touchable } from './Touchable';
 
@@ -40,10 +40,11 @@ interface OverlayProps {
 /**
  * A modal layer over the screen, dismissed by its backdrop or Android's back button. It is not a
  * `Modal`, because iOS cannot present one of those while another is closing.
+ *
+ * `children` reach the host one render late, so a text input's state must live inside them.
  */
 export function Overlay({ onDismiss, children }: OverlayProps): ReactElement {
   const colors = useColors();
-  const isScreenFocused = useIsFocused();
   const setOverlayCount = use(OverlayCountContext);
 
   useEffect(() => {
@@ -51,14 +52,7 @@ export function Overlay({ onDismiss, children }: OverlayProps): ReactElement {
     return () => setOverlayCount?.((count) => count - 1);
   }, [setOverlayCount]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !isScreenFocused) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isScreenFocused, onDismiss]);
+  useBackButton(onDismiss);
 
   return (
     <Portal>

@@ -1,5 +1,5 @@
-import { useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { Keyboard, Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { FieldFrame, INPUT_BOX_STYLE } from './FieldFrame';
 import { KeyboardBar, type SymbolKey } from './KeyboardBar';
@@ -38,6 +38,13 @@ export function TextEntry({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const selectionRef = useRef<{ start: number; end: number } | null>(null);
+
+  // Android's back button hides the keyboard without the blur that commits the text.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isFocused) return undefined;
+    const subscription = Keyboard.addListener('keyboardDidHide', Keyboard.dismiss);
+    return () => subscription.remove();
+  }, [isFocused]);
 
   function insertCharacter(character: string): void {
     const { start, end } = selectionRef.current ?? { start: value.length, end: value.length };

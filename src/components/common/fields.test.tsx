@@ -3,10 +3,15 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 import { createTestServices } from '../../../test/support/createTestServices';
-import { enterText, pressControl } from '../../../test/support/renderApp';
+import {
+  emitDeviceEvent,
+  enterText,
+  pressControl,
+  typeText,
+} from '../../../test/support/renderApp';
 import { createI18n } from '../../api/i18n/translator';
 import { AppContext, loadAppContext } from '../../context/AppContext';
 import { LengthField } from './LengthField';
@@ -85,10 +90,17 @@ test('PickerField passes on the value of the option and shows a refusal', async 
 
 if (Platform.OS === 'android') {
   test('the back button closes a sheet', async () => {
-    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
     const onClose = jest.fn();
     await renderInScreen(<Sheet title="Layers" onClose={onClose} />);
-    for (const [, listener] of addEventListener.mock.calls) listener();
+    await emitDeviceEvent('hardwareBackPress');
     expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  test('hiding the keyboard takes the focus from a field', async () => {
+    const dismiss = jest.spyOn(Keyboard, 'dismiss');
+    await renderLengthField();
+    await typeText('Length', '5');
+    await emitDeviceEvent('keyboardDidHide');
+    expect(dismiss).toHaveBeenCalledTimes(1);
   });
 }

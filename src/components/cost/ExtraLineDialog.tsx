@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -12,7 +12,7 @@ import type { NumberParseError } from '../../api/units/parseNumber';
 import { fitToRange } from '../../api/units/range';
 import { Dialog } from '../common/Dialog';
 import { DialogActions } from '../common/DialogActions';
-import { TextEntry } from '../common/TextEntry';
+import { FormTextEntry } from '../common/FormTextEntry';
 import { findTextError } from '../common/TextField';
 import { MONEY_EXAMPLE } from './PriceField';
 
@@ -55,12 +55,6 @@ export function ExtraLineDialog({
     });
   }
 
-  const label = useController({
-    control,
-    name: 'label',
-    rules: { validate: (text) => findTextError(text, LABEL_RULES, t) },
-  });
-  const amount = useController({ control, name: 'amount', rules: { validate: findAmountError } });
   const submitLine = handleSubmit((values) => {
     const result = parseAmount(values.amount);
     if (result.ok) onSave({ label: values.label.trim(), amountCents: result.value });
@@ -70,18 +64,18 @@ export function ExtraLineDialog({
   const dismissDialog = formState.isDirty ? Keyboard.dismiss : onCancel;
   return (
     <Dialog title={t(line ? 'cost.extras.edit' : 'cost.extras.add')} onDismiss={dismissDialog}>
-      <TextEntry
+      <FormTextEntry
         label={t('cost.extras.description')}
-        value={label.field.value}
-        onChangeText={label.field.onChange}
-        error={label.fieldState.error?.message}
+        control={control}
+        name="label"
+        findError={(text) => findTextError(text, LABEL_RULES, t)}
         autoFocus={!line}
       />
-      <TextEntry
+      <FormTextEntry
         label={t('cost.extras.amount')}
-        value={amount.field.value}
-        onChangeText={amount.field.onChange}
-        error={amount.fieldState.error?.message}
+        control={control}
+        name="amount"
+        findError={findAmountError}
         inputMode="decimal"
         onSubmitEditing={submitLine}
       />

@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { createTestProject } from '../../../test/support/createTestProject';
-import { getStoredProjects } from '../../../test/support/createTestServices';
-import { pressControl, renderApp } from '../../../test/support/renderApp';
+import { createTestServices, getStoredProjects } from '../../../test/support/createTestServices';
+import { pressControl, renderApp, startApp } from '../../../test/support/renderApp';
 
 const PROJECT = createTestProject();
 /** Rendering never settles when these are faked. */
@@ -53,4 +54,28 @@ test('a purchase that completes at 40 s still unlocks Premium', async () => {
   await buyPlan('slow');
   await act(() => jest.advanceTimersByTimeAsync(40_000));
   expect(screen.getByText('Premium is active')).toBeOnTheScreen();
+});
+
+describe('with only a privacy policy URL', () => {
+  beforeEach(async () => {
+    const legalUrls = { privacyPolicy: 'https://example.com/privacy' };
+    await startApp({ ...createTestServices({ projects: [PROJECT] }), legalUrls });
+    await pressControl('New project, needs Premium');
+  });
+
+  test('its link opens the URL', async () => {
+    jest.mocked(Linking.openURL).mockResolvedValueOnce(true);
+    await pressControl('Privacy policy');
+    expect(Linking.openURL).toHaveBeenLastCalledWith('https://example.com/privacy');
+  });
+
+  test('a link that cannot be opened shows its URL', async () => {
+    jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No activity handles the URL'));
+    await pressControl('Privacy policy');
+    expect(screen.getByText(/Visit https:\/\/example.com\/privacy/)).toBeOnTheScreen();
+  });
+
+  test('there is no link to the terms of use', () => {
+    expect(screen.queryByText('Terms of use')).toBeNull();
+  });
 });

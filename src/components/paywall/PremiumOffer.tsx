@@ -14,6 +14,7 @@ import { LoadingState } from '../common/LoadingState';
 import { RadioRow } from '../common/RadioRow';
 import { ScreenFooter } from '../common/ScreenFooter';
 import { SPACING } from '../common/theme';
+import { LegalLinks } from './LegalLinks';
 import { RestorePurchasesButton } from './RestorePurchasesButton';
 import { StoreErrorBanner } from './StoreErrorBanner';
 
@@ -81,6 +82,7 @@ export function PremiumOffer(): ReactElement {
         <AppText variant="caption" color="textSecondary">
           {t('settings.privacy')}
         </AppText>
+        <LegalLinks />
       </FormScreen>
       <ScreenFooter>
         {error && <StoreErrorBanner error={error} />}

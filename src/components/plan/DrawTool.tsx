@@ -13,6 +13,7 @@ import {
   type OutlineDraft,
 } from '../../api/editor/outlineDraft';
 import { describeProjectError } from '../../api/project/projectError';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useProject } from '../../hooks/useProject';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
@@ -51,6 +52,13 @@ export function DrawTool({ sectionId, onClose }: DrawToolProps): ReactElement {
     setPendingExit({ exitTool: () => navigation.dispatch(data.action) }),
   );
 
+  function cancelDrawing(): void {
+    if (hasEdges) setPendingExit({ exitTool: onClose });
+    else onClose();
+  }
+
+  useBackButton(cancelDrawing);
+
   function confirmOutline(): void {
     if (status.kind === 'valid' && editProject(status.edit) === null) onClose();
   }
@@ -62,11 +70,7 @@ export function DrawTool({ sectionId, onClose }: DrawToolProps): ReactElement {
         status.kind === 'invalid' ? describeProjectError(status.error, t, project.units) : null
       }
       statusAction={
-        <IconButton
-          icon="close"
-          label={t('plan.draw.cancel')}
-          onPress={() => (hasEdges ? setPendingExit({ exitTool: onClose }) : onClose())}
-        />
+        <IconButton icon="close" label={t('plan.draw.cancel')} onPress={cancelDrawing} />
       }
       toolbar={
         <>

@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { G, Svg } from 'react-native-svg';
 
 import type { Size, Viewport } from '../../api/drawing/viewport';
+import { REFERENCE_SCALE } from '../../api/editor/zoomViewport';
 import { OVERSCAN } from '../../hooks/usePlanViewport';
 
 interface LiveSceneProps {
@@ -27,10 +28,12 @@ export function LiveScene({
 }: LiveSceneProps): ReactElement {
   const liveStyle = useAnimatedStyle(() => {
     const { x, y, scale } = liveViewport.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+    return {
+      transform: [{ translateX: x }, { translateY: y }, { scale: scale / REFERENCE_SCALE }],
+    };
   });
   const inverseTransform = [
-    { scale: 1 / viewport.scale },
+    { scale: REFERENCE_SCALE / viewport.scale },
     { translateX: -viewport.x },
     { translateY: -viewport.y },
   ];

@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { Platform } from 'react-native';
 
 import { createTestProject } from '../../../test/support/createTestProject';
 import { createTestServices, getStoredProjects } from '../../../test/support/createTestServices';
@@ -13,6 +14,7 @@ import {
   tapPlan,
 } from '../../../test/support/planTouches';
 import {
+  emitDeviceEvent,
   enterText,
   performAction,
   pressControl,
@@ -229,3 +231,12 @@ describe('editing corners', () => {
     expect(outline.map(({ isHouseEdge }) => isHouseEdge)).toEqual([true, true, false, false]);
   });
 });
+
+if (Platform.OS === 'android') {
+  test('the back button closes the drawing tool and keeps the project open', async () => {
+    await openPlan({}, { isPremium: true });
+    await pressControl('Draw outline');
+    await emitDeviceEvent('hardwareBackPress');
+    expect(screen.getByRole('button', { name: 'Draw outline' })).toBeOnTheScreen();
+  });
+}

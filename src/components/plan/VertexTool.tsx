@@ -7,6 +7,7 @@ import { findInsertionPoint, listOutlineEdges } from '../../api/editor/vertexDra
 import { MAX_VERTEX_COUNT } from '../../api/geometry/outlineLimits';
 import { deleteVertex, insertVertex, setHouseEdge } from '../../api/project/edits/outlineEdits';
 import { getSection } from '../../api/project/getSection';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useEditAction } from '../../hooks/useEditAction';
 import { useProject } from '../../hooks/useProject';
 import { Button } from '../common/Button';
@@ -24,6 +25,8 @@ export function VertexTool({ onClose }: { onClose: () => void }): ReactElement {
   const vertexEdge = selection?.kind === 'vertex' ? findEdge(edges, selection) : undefined;
   const isAtVertexLimit =
     edge && getSection(project, edge.sectionId).outline.length >= MAX_VERTEX_COUNT;
+
+  useBackButton(onClose);
 
   function getInstruction(): string {
     if (isAtVertexLimit)

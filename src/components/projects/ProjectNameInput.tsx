@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 
 import { MAX_NAME_LENGTH } from '../../api/project/limits';
-import { TextEntry } from '../common/TextEntry';
+import { FormTextEntry } from '../common/FormTextEntry';
 import { findTextError } from '../common/TextField';
 
 interface ProjectNameInputProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
@@ -13,25 +13,14 @@ interface ProjectNameInputProps extends Pick<TextInputProps, 'autoFocus' | 'onSu
 
 export function ProjectNameInput({ control, ...inputProps }: ProjectNameInputProps): ReactElement {
   const { t } = useTranslation();
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({
-    control,
-    name: 'name',
-    rules: {
-      validate: (name) => findTextError(name, { maxLength: MAX_NAME_LENGTH, isRequired: true }, t),
-    },
-  });
   return (
-    <TextEntry
+    <FormTextEntry
       {...inputProps}
-      ref={ref}
+      control={control}
+      name="name"
       label={t('projects.name')}
-      value={value}
-      error={fieldState.error?.message}
+      findError={(name) => findTextError(name, { maxLength: MAX_NAME_LENGTH, isRequired: true }, t)}
       selectTextOnFocus
-      onChangeText={onChange}
     />
   );
 }

@@ -12,6 +12,7 @@ import { Screen } from '../common/Screen';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { SwitchRow } from '../common/SwitchRow';
 import { UnitsControl } from '../common/UnitsControl';
+import { LegalLinks } from '../paywall/LegalLinks';
 import { BackupCard } from './BackupCard';
 import { DisclaimerCard } from './DisclaimerCard';
 import { SubscriptionCard } from './SubscriptionCard';
@@ -61,6 +62,7 @@ export function SettingsScreen(): ReactElement {
         <DisclaimerCard />
         <Card title={t('settings.privacyTitle')}>
           <AppText>{t('settings.privacy')}</AppText>
+          <LegalLinks />
         </Card>
       </FormScreen>
     </Screen>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { formatDate } from '../../api/i18n/formatDate';
 import { useEntitlement } from '../../hooks/useEntitlement';
@@ -9,6 +9,7 @@ import { useSettings } from '../../hooks/useSettings';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { LinkButton } from '../common/LinkButton';
 import { RestorePurchasesButton } from '../paywall/RestorePurchasesButton';
 
 const MANAGE_SUBSCRIPTIONS_URL =
@@ -34,11 +35,10 @@ export function SubscriptionCard(): ReactElement {
     <Card title={t('settings.subscription')}>
       <AppText>{describeStatus()}</AppText>
       {isPremium ? (
-        <Button
+        <LinkButton
           variant="secondary"
-          icon="open-in-new"
           label={t('settings.manageSubscription')}
-          onPress={() => void Linking.openURL(MANAGE_SUBSCRIPTIONS_URL)}
+          url={MANAGE_SUBSCRIPTIONS_URL}
         />
       ) : (
         <Button label={t('settings.getPremium')} onPress={() => navigation.navigate('Paywall')} />

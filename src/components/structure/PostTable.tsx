@@ -20,7 +20,7 @@ import { SPACING } from '../common/theme';
 import { ValueRow } from '../common/ValueRow';
 
 const COLUMNS = ['mark', 'fromLeft', 'fromBack', 'load'] as const;
-const COLUMN_WEIGHTS = [4, 10, 10, 7];
+const COLUMN_WEIGHTS = [5, 10, 10, 9];
 
 function listColumnTitles(t: Translator): string[] {
   return COLUMNS.map((column) => t(`structure.posts.columns.${column}`));

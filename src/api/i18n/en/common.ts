@@ -18,6 +18,7 @@ export const common = {
   failingOption: '{{label}}, fails a check',
   premium: 'Premium',
   lockedAction: '{{label}}, needs Premium',
+  linkFailed: 'Could not open the link. Visit {{url}} in a browser.',
   notSaved: 'Not saved. Free up some storage before you close the app.',
   errorTitle: 'Something went wrong',
   errorMessage: 'This screen could not be shown. Your saved projects are not affected.',

@@ -30,6 +30,8 @@ export const paywall = {
   restore: 'Restore purchases',
   renewalTerms:
     'Both plans give the same access. Your store account is charged when you buy, or when a free trial ends. The plan renews at the price shown unless you cancel in your store account at least 24 hours before the period ends. If Premium ends, you keep every project.',
+  privacyPolicy: 'Privacy policy',
+  termsOfUse: 'Terms of use',
   activeTitle: 'Premium is active',
   activeMessage: 'Every tool is unlocked. Thank you.',
   restored: 'Your subscription was restored.',

@@ -20,6 +20,7 @@ export const common: typeof english = {
   failingOption: '{{label}}, no cumple una revisión',
   premium: 'Premium',
   lockedAction: '{{label}}, requiere Premium',
+  linkFailed: 'No se pudo abrir el enlace. Visite {{url}} en un navegador.',
   notSaved: 'Sin guardar. Libere espacio antes de cerrar la app.',
   errorTitle: 'Algo salió mal',
   errorMessage: 'No se pudo mostrar esta pantalla. Sus proyectos guardados no se ven afectados.',

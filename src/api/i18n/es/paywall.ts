@@ -32,6 +32,8 @@ export const paywall: typeof english = {
   restore: 'Restaurar compras',
   renewalTerms:
     'Ambos planes dan el mismo acceso. Se cobra a su cuenta de la tienda al comprar o al terminar la prueba gratis. El plan se renueva al precio indicado, salvo que lo cancele en su cuenta de la tienda al menos 24 horas antes de que termine el período. Si Premium termina, usted conserva todos sus proyectos.',
+  privacyPolicy: 'Política de privacidad',
+  termsOfUse: 'Términos de uso',
   activeTitle: 'Premium está activo',
   activeMessage: 'Todas las herramientas están disponibles. Gracias.',
   restored: 'Se restauró su suscripción.',

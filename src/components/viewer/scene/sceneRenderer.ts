@@ -4,6 +4,7 @@ import { WebGLRenderer } from 'three';
 import type { SceneContent } from '../../../api/mesh/buildSceneContent';
 import type { CameraStore } from '../../../api/mesh/camera/cameraStore';
 import { createDeckScene, type SceneAppearance } from './deckScene';
+import { installFinalizationRegistry } from './finalizationRegistry';
 
 export interface SceneRenderer {
   setAppearance: (appearance: SceneAppearance) => void;
@@ -32,6 +33,7 @@ export function createSceneRenderer(
   cameraStore: CameraStore,
   initialAppearance: SceneAppearance,
 ): SceneRenderer {
+  installFinalizationRegistry();
   const renderer = new WebGLRenderer({ canvas: createCanvasStub(), context: gl });
   renderer.setSize(gl.drawingBufferWidth, gl.drawingBufferHeight, false);
   renderer.shadowMap.enabled = true;
