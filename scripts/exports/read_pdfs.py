@@ -45,13 +45,12 @@ def check_word_positions(sample):
     for kind in PDF_KINDS:
         document = ElementTree.fromstring(read_output("pdftotext", "-bbox", "-nodiag", sample["paths"][kind], "-"))
         for number, page in enumerate(document.findall(".//{*}page"), start=1):
-            words = [(word.text, get_box(word)) for word in page]
+            # Emoji are left out, because poppler overestimates their height.
+            words = [(word.text, get_box(word)) for word in page if re.search(r"\w", word.text)]
             for text, (left, top, right, bottom) in words:
                 margin_pt = min(left, top, float(page.get("width")) - right, float(page.get("height")) - bottom)
                 assert margin_pt >= MIN_MARGIN_PT, (kind, number, text)
-            # Poppler overestimates the height of an emoji, whose font has no metrics.
-            measured_words = [(text, box) for text, box in words if re.search(r"\w", text)]
-            for (text, box), (other_text, other_box) in combinations(measured_words, 2):
+            for (text, box), (other_text, other_box) in combinations(words, 2):
                 if box[1] < other_box[3] and other_box[1] < box[3]:
                     assert get_overlap_pt(box, other_box) < WORD_OVERLAP_TOLERANCE_PT, (kind, number, text, other_text)
 
