@@ -2,6 +2,7 @@ import { useEffect, useId } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { usePendingEntry } from './usePendingEntry';
+import { useStableCallback } from './useStableCallback';
 
 interface DraftForm {
   /** Null while the field shows the stored value. */
@@ -44,7 +45,7 @@ export function useFieldDraft(
     [storedText, pendingEntry, fieldId, reset],
   );
 
-  function handleChangeText(text: string): void {
+  const handleChangeText = useStableCallback((text: string) => {
     field.onChange(text);
     clearErrors();
     pendingEntry.register(fieldId, () => {
@@ -53,11 +54,8 @@ export function useFieldDraft(
       else reset();
       return !message;
     });
-  }
-
-  function commitDraft(): void {
-    pendingEntry.commit(fieldId);
-  }
+  });
+  const commitDraft = useStableCallback(() => pendingEntry.commit(fieldId));
 
   return {
     isEdited: field.value !== null,

@@ -1,4 +1,5 @@
 import { produce } from 'immer';
+import { useMemo } from 'react';
 
 import type { PriceListEdit } from '../api/pricing/itemPrices';
 import type { PriceList } from '../api/pricing/priceList';
@@ -16,11 +17,15 @@ export interface PriceEditor {
 
 export function useProjectPrices(): PriceEditor {
   const { project, editProject } = useProject();
-  return {
-    priceList: project.priceList,
-    units: project.units,
-    editPrices: (edit) => editProject((draft) => edit(draft.priceList)),
-  };
+  const { priceList, units } = project;
+  return useMemo(
+    () => ({
+      priceList,
+      units,
+      editPrices: (edit) => editProject((draft) => edit(draft.priceList)),
+    }),
+    [priceList, units, editProject],
+  );
 }
 
 export function useDefaultPrices(): PriceEditor {

@@ -48,3 +48,10 @@ test('text typed into the middle of a dialog field stays in order', async () => 
   await page.keyboard.type('City ');
   expect(await page.getByLabel('Description').inputValue()).toBe('City permit');
 });
+
+test('a tablet in landscape shows the plan beside its form', async () => {
+  const page = await openEditor({ viewport: { width: 1180, height: 820 } });
+  const canvas = await page.getByTestId('plan-canvas').boundingBox();
+  const field = await page.getByLabel('Depth', { exact: true }).boundingBox();
+  expect(field.x).toBeGreaterThan(canvas.x + canvas.width);
+});

@@ -94,3 +94,20 @@ describe('drawing', () => {
     expect(await readSummary()).toBe('New outline with 1 corner');
   });
 });
+
+test('zoomed fully out, the transform has a determinant that Android accepts', async () => {
+  await sendTouch('touchStart', [
+    { ...FIRST_FINGER, x: 20 },
+    { ...SECOND_FINGER, x: 340 },
+  ]);
+  await sendTouch('touchMove', [
+    { ...FIRST_FINGER, x: 178 },
+    { ...SECOND_FINGER, x: 182 },
+  ]);
+  await sendTouch('touchEnd', []);
+  expect((await readPlanViewport(page)).scale).toBeLessThan(0.003);
+  const { a, d } = await page
+    .getByTestId('plan-scene')
+    .evaluate((scene) => new DOMMatrix(getComputedStyle(scene.parentElement).transform).toJSON());
+  expect(a * d).toBeGreaterThan(1e-5);
+});

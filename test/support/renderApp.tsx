@@ -10,6 +10,13 @@ import { createTestServices, type TestServices } from './createTestServices';
 /** The tab navigator updates its state from a timer after each switch. */
 const TAB_TRANSITION_MS = 100;
 const WAIT_OPTIONS = { timeout: 30_000 };
+/** Rendering never settles when these are faked. */
+export const SCHEDULER_FUNCTIONS = [
+  'nextTick',
+  'queueMicrotask',
+  'setImmediate',
+  'requestAnimationFrame',
+];
 
 /** Mounts the real `App`. Call it again with the same services, after unmounting, to restart. */
 export async function startApp(services: TestServices): Promise<TestServices> {

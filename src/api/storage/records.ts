@@ -23,7 +23,7 @@ export function parseJson(text: string | null | undefined): unknown {
 }
 
 /** The cause of a record's failed validation. */
-export function getRecordError(record: unknown, supportedVersion: number): RecordError {
+function getRecordError(record: unknown, supportedVersion: number): RecordError {
   const isNewer = v.is(VersionedSchema, record) && record.schemaVersion > supportedVersion;
   return isNewer ? 'newer_version' : 'corrupt';
 }

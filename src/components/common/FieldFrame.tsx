@@ -2,6 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
+import type { FieldLabelProps } from './field';
 import { FONTS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from './theme';
 
 /** The bordered box of a text input or a picker. */
@@ -13,10 +14,7 @@ export const INPUT_BOX_STYLE: ViewStyle = {
   borderRadius: RADIUS.sm,
 };
 
-interface FieldFrameProps {
-  label: string;
-  isLabelHidden?: boolean;
-  hint?: string;
+interface FieldFrameProps extends FieldLabelProps {
   /** How the typed text is being read; replaces the hint. */
   preview?: string;
   error?: string;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,7 +17,7 @@ interface IconButtonProps {
   isLocked?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   onPress,
@@ -41,7 +41,7 @@ export function IconButton({
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

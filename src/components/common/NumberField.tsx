@@ -5,15 +5,12 @@ import type { Result } from '../../api/result';
 import type { LengthParseError } from '../../api/units/parseLength';
 import { fitToRange, type Range } from '../../api/units/range';
 import { useFieldDraft } from '../../hooks/useFieldDraft';
-import type { Refusal } from './field';
+import type { FieldLabelProps, Refusal } from './field';
 import { IconButton } from './IconButton';
 import type { SymbolKey } from './KeyboardBar';
 import { TextEntry } from './TextEntry';
 
-export interface NumberFieldProps {
-  label: string;
-  isLabelHidden?: boolean;
-  hint?: string;
+export interface NumberFieldProps extends FieldLabelProps {
   autoFocus?: boolean;
   /** Null reads "Automatic". */
   value: number | null;
@@ -33,6 +30,8 @@ export interface NumberFieldProps {
   nullLabel?: string;
 }
 
+const NO_SYMBOL_KEYS: readonly SymbolKey[] = [];
+
 function preventLineBreaks(text: string): string {
   return text.replaceAll(' ', '\u00a0');
 }
@@ -44,7 +43,7 @@ export function NumberField({
   range,
   rangeTolerance = 0,
   example = format(value ?? range.min),
-  symbolKeys = [],
+  symbolKeys = NO_SYMBOL_KEYS,
   onCommit,
   onAutomatic,
   nullLabel,

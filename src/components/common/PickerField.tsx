@@ -1,31 +1,28 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { useChoice } from '../../hooks/useChoice';
+import { useChoice, type Choice } from '../../hooks/useChoice';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import type { ChoiceFieldProps } from './field';
+import type { ChoiceFieldProps, FieldLabelProps } from './field';
 import { FieldFrame, INPUT_BOX_STYLE } from './FieldFrame';
 import { Icon } from './Icon';
 import { Sheet } from './Sheet';
 import { FONTS, SPACING, TEXT_STYLES, useColors } from './theme';
 import { Touchable } from './Touchable';
 
-/** The platform's picker: a drop-down list, or on iOS a wheel in a sheet. */
-export function PickerField<T>({
-  label,
-  hint,
-  value,
-  options,
-  onChange,
-}: ChoiceFieldProps<T>): ReactElement {
+const PlatformPicker = memo(function PlatformPicker({
+  optionLabels,
+  selectedIndex,
+  selectIndex,
+  ...frameProps
+}: Choice & FieldLabelProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const [isWheelOpen, setIsWheelOpen] = useState(false);
-  const { error, selectValue } = useChoice(value, onChange);
-  const selectedIndex = options.findIndex((option) => option.value === value);
+  const { label } = frameProps;
   const boxStyle = [INPUT_BOX_STYLE, styles.box, { borderColor: colors.outline }];
   const isWheel = Platform.OS === 'ios';
 
@@ -35,27 +32,27 @@ export function PickerField<T>({
       accessibilityLabel={label}
       mode="dropdown"
       selectedValue={String(selectedIndex)}
-      onValueChange={(_itemValue, index) => selectValue(options[index].value)}
+      onValueChange={(_itemValue, index) => selectIndex(index)}
       dropdownIconColor={colors.textSecondary}
       itemStyle={{ color: colors.text }}
       style={!isWheel && [styles.dropDown, { color: colors.text, backgroundColor: colors.surface }]}
     >
-      {options.map((option, index) => (
-        <Picker.Item key={index} label={option.label} value={String(index)} />
+      {optionLabels.map((optionLabel, index) => (
+        <Picker.Item key={index} label={optionLabel} value={String(index)} />
       ))}
     </Picker>
   );
 
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame {...frameProps}>
       {isWheel ? (
         <Touchable
           aria-label={label}
-          aria-valuetext={options[selectedIndex]?.label}
+          aria-valuetext={optionLabels[selectedIndex]}
           onPress={() => setIsWheelOpen(true)}
           style={boxStyle}
         >
-          <AppText style={styles.selectedLabel}>{options[selectedIndex]?.label}</AppText>
+          <AppText style={styles.selectedLabel}>{optionLabels[selectedIndex]}</AppText>
           <Icon name="unfold-more-horizontal" color="textSecondary" size={20} />
         </Touchable>
       ) : (
@@ -69,6 +66,16 @@ export function PickerField<T>({
       )}
     </FieldFrame>
   );
+});
+
+/** The platform's picker: a drop-down list, or on iOS a wheel in a sheet. */
+export function PickerField<T>({
+  value,
+  options,
+  onChange,
+  ...labelProps
+}: ChoiceFieldProps<T>): ReactElement {
+  return <PlatformPicker {...labelProps} {...useChoice(value, options, onChange)} />;
 }
 
 const VALUE_STYLE = { flex: 1, fontFamily: FONTS.medium, fontSize: TEXT_STYLES.heading.fontSize };

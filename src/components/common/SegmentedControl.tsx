@@ -1,46 +1,47 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useChoice } from '../../hooks/useChoice';
-import { useStableCallback } from '../../hooks/useStableCallback';
+import { useChoice, type Choice } from '../../hooks/useChoice';
 import { AppText } from './AppText';
-import type { ChoiceFieldProps } from './field';
+import type { ChoiceFieldProps, FieldLabelProps } from './field';
 import { FieldFrame } from './FieldFrame';
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE, useColors } from './theme';
+import { RADIUS, TOUCH_TARGET_SIZE, useColors } from './theme';
 import { Touchable } from './Touchable';
 
-interface SegmentProps {
-  label: string;
-  index: number;
-  isSelected: boolean;
-  onSelect: (index: number) => void;
-}
-
-const Segment = memo(function Segment({
-  label,
-  index,
-  isSelected,
-  onSelect,
-}: SegmentProps): ReactElement {
+const Segments = memo(function Segments({
+  optionLabels,
+  selectedIndex,
+  selectIndex,
+  ...frameProps
+}: Choice & FieldLabelProps): ReactElement {
   const colors = useColors();
+  const selectedStyle = { backgroundColor: colors.primarySoft, borderColor: colors.primary };
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      onPress={() => onSelect(index)}
-      style={[
-        styles.segment,
-        isSelected && { backgroundColor: colors.primarySoft, borderColor: colors.primary },
-      ]}
-    >
-      <AppText
-        variant="bodyStrong"
-        color={isSelected ? 'primary' : 'textSecondary'}
-        style={styles.label}
+    <FieldFrame {...frameProps}>
+      <View
+        role="radiogroup"
+        aria-label={frameProps.label}
+        style={[styles.track, { backgroundColor: colors.surfaceMuted }]}
       >
-        {label}
-      </AppText>
-    </Touchable>
+        {optionLabels.map((label, index) => (
+          <Touchable
+            key={index}
+            role="radio"
+            aria-checked={index === selectedIndex}
+            onPress={() => selectIndex(index)}
+            style={[styles.segment, index === selectedIndex && selectedStyle]}
+          >
+            <AppText
+              variant="bodyStrong"
+              color={index === selectedIndex ? 'primary' : 'textSecondary'}
+              style={styles.label}
+            >
+              {label}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+    </FieldFrame>
   );
 });
 
@@ -49,30 +50,9 @@ export function SegmentedControl<T>({
   value,
   options,
   onChange,
-  ...frameProps
-}: ChoiceFieldProps<T> & { isLabelHidden?: boolean }): ReactElement {
-  const colors = useColors();
-  const { error, selectValue } = useChoice(value, onChange);
-  const selectIndex = useStableCallback((index: number) => selectValue(options[index].value));
-  return (
-    <FieldFrame {...frameProps} error={error}>
-      <View
-        role="radiogroup"
-        aria-label={frameProps.label}
-        style={[styles.track, { backgroundColor: colors.surfaceMuted }]}
-      >
-        {options.map((option, index) => (
-          <Segment
-            key={String(option.value)}
-            label={option.label}
-            index={index}
-            isSelected={option.value === value}
-            onSelect={selectIndex}
-          />
-        ))}
-      </View>
-    </FieldFrame>
-  );
+  ...labelProps
+}: ChoiceFieldProps<T>): ReactElement {
+  return <Segments {...labelProps} {...useChoice(value, options, onChange)} />;
 }
 
 const styles = StyleSheet.create({
@@ -83,7 +63,7 @@ const styles = StyleSheet.create({
     minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
+
     borderWidth: 2,
     borderColor: 'transparent',
     borderRadius: RADIUS.sm,

@@ -1,13 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
-import { RADIUS, SPACING, useColors } from './theme';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING, useColors } from './theme';
 
 interface SheetProps {
   title: string;
@@ -22,6 +22,7 @@ export function Sheet({ title, onClose, isDraggable = true, children }: SheetPro
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const marginHorizontal = Math.max(0, (useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2);
   return (
     <Overlay onDismiss={onClose}>
       {/* The library's handle and background have English-only accessibility labels. */}
@@ -34,6 +35,7 @@ export function Sheet({ title, onClose, isDraggable = true, children }: SheetPro
         enablePanDownToClose
         enableOverDrag={false}
         enableContentPanningGesture={isDraggable}
+        containerStyle={{ marginHorizontal }}
         topInset={insets.top + SPACING.xxl}
         onClose={onClose}
       >

@@ -1,15 +1,21 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  memo,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { Keyboard, Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import type { FieldLabelProps } from './field';
 import { FieldFrame, INPUT_BOX_STYLE } from './FieldFrame';
 import { KeyboardBar, type SymbolKey } from './KeyboardBar';
 import { FONTS, MAX_FONT_SCALE, SPACING, TEXT_STYLES, useColors } from './theme';
 
-interface TextEntryProps extends TextInputProps {
+interface TextEntryProps extends TextInputProps, FieldLabelProps {
   ref?: Ref<TextInput>;
-  label: string;
-  isLabelHidden?: boolean;
-  hint?: string;
   preview?: string;
   error?: string;
   value: string;
@@ -22,7 +28,7 @@ interface TextEntryProps extends TextInputProps {
 }
 
 /** A labeled, controlled input. `TextField` and `NumberField` add parsing and committing. */
-export function TextEntry({
+export const TextEntry = memo(function TextEntry({
   label,
   isLabelHidden,
   hint,
@@ -99,7 +105,7 @@ export function TextEntry({
       )}
     </FieldFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   focusedBox: { outlineWidth: 1, outlineStyle: 'solid' },

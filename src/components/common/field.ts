@@ -6,9 +6,13 @@ export interface FieldOption<T> {
   label: string;
 }
 
-export interface ChoiceFieldProps<T> {
+export interface FieldLabelProps {
   label: string;
+  isLabelHidden?: boolean;
   hint?: string;
+}
+
+export interface ChoiceFieldProps<T> extends FieldLabelProps {
   value: T;
   options: readonly FieldOption<T>[];
   onChange: (value: T) => Refusal;

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { updatePriceList } from '../../api/pricing/itemPrices';
@@ -9,7 +9,7 @@ import { Card } from '../common/Card';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 
 /** Copies the whole price list between the open project and the defaults in Settings. */
-export function DefaultPriceActions(): ReactElement {
+export const DefaultPriceActions = memo(function DefaultPriceActions(): ReactElement {
   const { t } = useTranslation();
   const projectPrices = useProjectPrices();
   const defaultPrices = useDefaultPrices();
@@ -52,4 +52,4 @@ export function DefaultPriceActions(): ReactElement {
       )}
     </Card>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,7 +17,7 @@ import { SPACING } from '../common/theme';
 import { Touchable } from '../common/Touchable';
 import { ExtraLineDialog } from './ExtraLineDialog';
 
-export function ExtraLinesCard(): ReactElement {
+export const ExtraLinesCard = memo(function ExtraLinesCard(): ReactElement {
   const { t } = useTranslation();
   const { project, editProject } = useProject();
   const { extraLines } = project;
@@ -79,7 +79,7 @@ export function ExtraLinesCard(): ReactElement {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },

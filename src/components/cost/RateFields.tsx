@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { updatePriceList } from '../../api/pricing/itemPrices';
@@ -13,7 +13,11 @@ import { PriceField } from './PriceField';
 
 const PERCENT_PROPS = { format: formatPercent, parse: parsePercent, example: '7.5' };
 
-export function RateFields({ editor }: { editor: PriceEditor }): ReactElement {
+export const RateFields = memo(function RateFields({
+  editor,
+}: {
+  editor: PriceEditor;
+}): ReactElement {
   const { t } = useTranslation();
   const { priceList, units, editPrices } = editor;
   const unit = AREA_UNIT_BY_SYSTEM[units];
@@ -45,4 +49,4 @@ export function RateFields({ editor }: { editor: PriceEditor }): ReactElement {
       </FieldRow>
     </>
   );
-}
+});

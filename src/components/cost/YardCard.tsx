@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { updatePriceList } from '../../api/pricing/itemPrices';
@@ -8,7 +8,7 @@ import { Card } from '../common/Card';
 import { PickerField } from '../common/PickerField';
 import { StockLengthsField } from './StockLengthsField';
 
-export function YardCard({ editor }: { editor: PriceEditor }): ReactElement {
+export const YardCard = memo(function YardCard({ editor }: { editor: PriceEditor }): ReactElement {
   const { t } = useTranslation();
   return (
     <Card title={t('cost.yard.title')}>
@@ -26,4 +26,4 @@ export function YardCard({ editor }: { editor: PriceEditor }): ReactElement {
       />
     </Card>
   );
-}
+});

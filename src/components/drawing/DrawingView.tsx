@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Svg } from 'react-native-svg';
 
@@ -19,6 +19,7 @@ import { ShapePath } from './ShapePath';
 interface DrawingViewProps<Edge extends Segment> {
   /** Keep its identity between renders, or it is laid out again. */
   drawing: Drawing;
+  /** It grows into any free height of its parent. */
   height: number;
   highlightedEdge?: Segment | null;
   /** The edges that a tap chooses from. */
@@ -58,9 +59,9 @@ export function DrawingView<Edge extends Segment>({
         aria-label={drawing.summary}
         collapsable={false}
         onLayout={onLayout}
-        style={{ height }}
+        style={{ height, flexGrow: 1 }}
       >
-        <Svg width="100%" height="100%">
+        <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
           <DrawingLayers layers={layout.layers} viewport={viewport} />
           {highlightedEdge && (
             <ShapePath

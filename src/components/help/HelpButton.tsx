@@ -1,11 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../common/IconButton';
 import type { EditorTabName } from '../navigation/routes';
 import { TourSheet } from './TourSheet';
 
-export function HelpButton({ tab }: { tab: EditorTabName }): ReactElement {
+export const HelpButton = memo(function HelpButton({ tab }: { tab: EditorTabName }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -18,4 +18,4 @@ export function HelpButton({ tab }: { tab: EditorTabName }): ReactElement {
       {isOpen && <TourSheet tab={tab} onClose={() => setIsOpen(false)} />}
     </>
   );
-}
+});

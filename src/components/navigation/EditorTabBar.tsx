@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsWideWindow } from '../../hooks/useIsWideWindow';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { FONTS, SPACING, TAB_BAR_HEIGHT, TOUCH_TARGET_SIZE, useColors } from '../common/theme';
+import { TAB_BAR_HEIGHT, TOUCH_TARGET_SIZE, useColors } from '../common/theme';
 import { Touchable } from '../common/Touchable';
 import { EDITOR_TABS, type EditorTab } from './editorTabs';
 
@@ -20,6 +21,7 @@ function TabButton({ tab, isSelected, onSelect }: TabButtonProps): ReactElement 
   const { t } = useTranslation();
   const colors = useColors();
   const { isLocked, requirePremium } = usePremiumGate(tab.isPremium ?? false);
+  const isWide = useIsWideWindow();
   const wrappedLabel = t(`editor.tabs.${tab.name}`);
   const label = wrappedLabel.replace('\n', ' ');
   const color = isSelected ? 'primary' : 'textSecondary';
@@ -42,8 +44,13 @@ function TabButton({ tab, isSelected, onSelect }: TabButtonProps): ReactElement 
         )}
       </View>
       {/* As in the system's tab bars, large text is shown by a long press and not by scaling. */}
-      <AppText color={color} allowFontScaling={false} style={styles.label}>
-        {wrappedLabel}
+      <AppText
+        color={color}
+        allowFontScaling={false}
+        variant="label"
+        style={!isWide && styles.narrowLabel}
+      >
+        {isWide ? label : wrappedLabel}
       </AppText>
     </Touchable>
   );
@@ -84,9 +91,8 @@ const styles = StyleSheet.create({
     borderTopWidth: 3,
     borderColor: 'transparent',
   },
-  lock: { position: 'absolute', right: -SPACING.sm, top: -2 },
-  label: {
-    fontFamily: FONTS.medium,
+  lock: { position: 'absolute', left: -6, top: -3 },
+  narrowLabel: {
     fontSize: 10,
     lineHeight: 12,
     letterSpacing: -0.1,

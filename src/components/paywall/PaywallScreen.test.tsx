@@ -3,11 +3,14 @@ import { Linking } from 'react-native';
 
 import { createTestProject } from '../../../test/support/createTestProject';
 import { createTestServices, getStoredProjects } from '../../../test/support/createTestServices';
-import { pressControl, renderApp, startApp } from '../../../test/support/renderApp';
+import {
+  pressControl,
+  renderApp,
+  SCHEDULER_FUNCTIONS,
+  startApp,
+} from '../../../test/support/renderApp';
 
 const PROJECT = createTestProject();
-/** Rendering never settles when these are faked. */
-const SCHEDULER_FUNCTIONS = ['nextTick', 'queueMicrotask', 'setImmediate', 'requestAnimationFrame'];
 
 async function buyPlan(storeMode) {
   const services = await renderApp({ projects: [PROJECT] });

@@ -20,7 +20,8 @@ import { ConfirmDialog } from '../common/ConfirmDialog';
 import { IconButton } from '../common/IconButton';
 import { DraftCanvas } from './DraftCanvas';
 import { NextEdgeDialog } from './NextEdgeDialog';
-import { ToolButton, ToolLayout } from './ToolLayout';
+import { ToolButton } from './Toolbar';
+import { ToolLayout } from './ToolLayout';
 
 function getInstructionKey(draft: OutlineDraft): 'first' | 'next' | 'open' | 'closed' {
   if (draft.isClosed) return 'closed';

@@ -13,7 +13,7 @@ import { AppText } from '../common/AppText';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { Sheet } from '../common/Sheet';
 import { SPACING } from '../common/theme';
-import { Toolbar, ToolButton } from './ToolLayout';
+import { Toolbar, ToolButton } from './Toolbar';
 
 export type PlanTool = { name: 'draw'; sectionId: string } | { name: 'vertices' };
 

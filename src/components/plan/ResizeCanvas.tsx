@@ -15,6 +15,7 @@ import {
 } from '../../api/editor/edgeDrag';
 import { findTappedAnnotation, findTappedEdge } from '../../api/editor/findTapTarget';
 import { getIncrementMm } from '../../api/editor/increments';
+import { protectHandles } from '../../api/editor/protectHandles';
 import { subtractPoints, type Point } from '../../api/geometry/point';
 import { getMidpoint } from '../../api/geometry/segment';
 import type { Translator } from '../../api/i18n/translator';
@@ -90,7 +91,16 @@ export function ResizeCanvas({ view, height }: ResizeCanvasProps): ReactElement 
     },
   });
 
-  const layout = usePreviewLayout(drawing, preview, planViewport, fontSize);
+  const protectedDrawing = useMemo(
+    () => protectHandles(drawing, dragTargets, EDGE_HANDLE_RADIUS / scale),
+    [drawing, dragTargets, scale],
+  );
+  const layout = usePreviewLayout(
+    preview ? drawing : protectedDrawing,
+    preview,
+    planViewport,
+    fontSize,
+  );
   const viewport = preview
     ? shiftViewport(planViewport.viewport, preview.shift)
     : planViewport.viewport;
@@ -106,7 +116,7 @@ export function ResizeCanvas({ view, height }: ResizeCanvasProps): ReactElement 
   }
 
   return (
-    <View style={{ height }}>
+    <View style={{ height, flexGrow: 1 }}>
       <PlanCanvas
         planViewport={planViewport}
         summary={drawing.summary}

@@ -1,64 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../common/AppText';
-import { Icon, type IconName } from '../common/Icon';
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE, useColors } from '../common/theme';
-import { Touchable } from '../common/Touchable';
+import { Icon } from '../common/Icon';
+import { SPACING, useColors } from '../common/theme';
+import { Toolbar } from './Toolbar';
 
-/** Room for two lines, so that the canvas stays still as the message changes. */
-const STATUS_HEIGHT = 52;
-
-interface ToolButtonProps {
-  icon: IconName;
-  label: string;
-  onPress: () => void;
-  isDisabled?: boolean;
-  /** Makes the button a toggle. */
-  isChecked?: boolean;
-  /** Marks a Premium action; pass `isLocked` from `usePremiumGate`. */
-  isLocked?: boolean;
-}
-
-export function ToolButton({
-  icon,
-  label,
-  onPress,
-  isDisabled,
-  isChecked,
-  isLocked,
-}: ToolButtonProps): ReactElement {
-  const { t } = useTranslation();
-  const { primarySoft } = useColors();
-  return (
-    <Touchable
-      role={isChecked === undefined ? 'button' : 'checkbox'}
-      aria-label={isLocked ? t('common.lockedAction', { label }) : label}
-      aria-checked={isChecked}
-      disabled={isDisabled}
-      onPress={onPress}
-      style={[styles.toolButton, isChecked && { backgroundColor: primarySoft }]}
-    >
-      <View style={styles.icons}>
-        <Icon name={icon} color="primary" size={22} />
-        {isLocked && <Icon name="lock" color="accent" size={12} />}
-      </View>
-      <AppText variant="caption" style={styles.toolLabel}>
-        {label}
-      </AppText>
-    </Touchable>
-  );
-}
-
-export function Toolbar({ children }: { children: ReactNode }): ReactElement {
-  const { surface, border } = useColors();
-  return (
-    <View style={[styles.toolbar, { backgroundColor: surface, borderColor: border }]}>
-      {children}
-    </View>
-  );
-}
+/** Room for the longest message, so that the canvas stays still as the message changes. */
+const STATUS_HEIGHTS = { normalText: 52, largeText: 80 };
 
 interface ToolLayoutProps {
   /** What to do next. */
@@ -80,9 +29,11 @@ export function ToolLayout({
   children,
 }: ToolLayoutProps): ReactElement {
   const { failSoft, primarySoft } = useColors();
+  const minHeight =
+    STATUS_HEIGHTS[useWindowDimensions().fontScale > 1 ? 'largeText' : 'normalText'];
   return (
     <View style={styles.fill}>
-      <View style={[styles.status, { backgroundColor: error ? failSoft : primarySoft }]}>
+      <View style={[styles.status, { minHeight, backgroundColor: error ? failSoft : primarySoft }]}>
         <Icon
           name={error ? 'alert-octagon' : 'gesture-tap'}
           color={error ? 'fail' : 'primary'}
@@ -108,29 +59,9 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   message: { flex: 1, paddingHorizontal: SPACING.sm },
   status: {
-    minHeight: STATUS_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
   },
-  toolbar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.xs,
-    borderTopWidth: 1,
-  },
-  toolButton: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: TOUCH_TARGET_SIZE,
-    minHeight: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.sm,
-  },
-  icons: { flexDirection: 'row', alignItems: 'flex-end' },
-  toolLabel: { textAlign: 'center' },
 });

@@ -11,7 +11,8 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { useEditAction } from '../../hooks/useEditAction';
 import { useProject } from '../../hooks/useProject';
 import { Button } from '../common/Button';
-import { ToolButton, ToolLayout } from './ToolLayout';
+import { ToolButton } from './Toolbar';
+import { ToolLayout } from './ToolLayout';
 import { VertexCanvas } from './VertexCanvas';
 
 /** Moves, inserts and deletes vertices, and marks house edges. Each change is one undo step. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +11,10 @@ interface ViewSwitcherProps {
   onChange: (view: DrawingViewName) => void;
 }
 
-export function ViewSwitcher({ view, onChange }: ViewSwitcherProps): ReactElement {
+export const ViewSwitcher = memo(function ViewSwitcher({
+  view,
+  onChange,
+}: ViewSwitcherProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={[styles.bar, { backgroundColor: useColors().surface }]}>
@@ -24,7 +27,7 @@ export function ViewSwitcher({ view, onChange }: ViewSwitcherProps): ReactElemen
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.sm },

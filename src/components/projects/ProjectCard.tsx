@@ -69,7 +69,7 @@ export function ProjectCard({ entry, onOpen, onManage }: ProjectCardProps): Reac
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0 },
+  card: { flexGrow: 1, padding: 0 },
   summary: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md, gap: SPACING.md },
   details: { flex: 1, gap: 2 },
   name: { marginRight: SPACING.xl },

@@ -9,6 +9,7 @@ import type { ProjectEntry } from '../../api/storage/projectList';
 import type { ProjectStoreState } from '../../api/storage/projectStore';
 import { searchProjects } from '../../api/storage/searchProjects';
 import { useFocusedValue } from '../../hooks/useFocusedValue';
+import { useIsWideWindow } from '../../hooks/useIsWideWindow';
 import { useProjectStore } from '../../hooks/useProjectStore';
 import { EmptyState } from '../common/EmptyState';
 import { SearchField } from '../common/SearchField';
@@ -24,6 +25,7 @@ const SearchableList = memo(function SearchableList({
 }: ProjectStoreState): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const columnCount = useIsWideWindow() ? 2 : 1;
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const [managedEntry, setManagedEntry] = useState<ProjectEntry | null>(null);
@@ -37,7 +39,7 @@ const SearchableList = memo(function SearchableList({
   }
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { maxWidth: columnCount * MAX_CONTENT_WIDTH }]}>
       <View style={styles.search}>
         <SearchField
           label={t('projects.search')}
@@ -48,6 +50,8 @@ const SearchableList = memo(function SearchableList({
       </View>
       <FlashList
         data={items}
+        numColumns={columnCount}
+        contentContainerStyle={styles.list}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -87,7 +91,8 @@ export function ProjectList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  container: { flex: 1, width: '100%', alignSelf: 'center' },
   search: { padding: SPACING.lg, paddingBottom: SPACING.md },
-  item: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  list: { paddingHorizontal: SPACING.sm },
+  item: { flexGrow: 1, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.md },
 });

@@ -1,15 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { createTestProject } from '../../../test/support/createTestProject';
 import { createTestServices, getStoredProjects } from '../../../test/support/createTestServices';
 import {
   pressControl,
   renderApp,
+  SCHEDULER_FUNCTIONS,
   setAppState,
   startApp,
   typeText,
   waitForEstimate,
 } from '../../../test/support/renderApp';
+import { App } from '../../App';
 
 const PROJECT = createTestProject();
 
@@ -104,4 +106,16 @@ test('a failed read at start-up offers a retry, and never an empty list', async 
   await startApp(services);
   await pressControl('Try again');
   expect(await screen.findByText('Test deck')).toBeOnTheScreen();
+});
+
+test('a card behind another screen does not recompute its total', async () => {
+  const services = createTestServices({ projects: [PROJECT] });
+  const setItem = jest.spyOn(services.storage, 'setItem');
+  jest.useFakeTimers({ doNotFake: SCHEDULER_FUNCTIONS });
+  render(<App services={services} />);
+  await act(async () => undefined);
+  fireEvent.press(screen.getByLabelText('Settings'));
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  jest.useRealTimers();
+  expect(setItem).not.toHaveBeenCalled();
 });

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sumBy } from '../../api/collections';
 import { getRegionArea } from '../../api/geometry/polygon';
@@ -12,10 +12,15 @@ import type { UnitSystem } from '../../api/units/conversion';
 import { formatArea } from '../../api/units/formatArea';
 import { formatLength } from '../../api/units/formatLength';
 import { SegmentedControl } from '../common/SegmentedControl';
-import { SPACING } from '../common/theme';
+import { MAX_CONTENT_WIDTH, SPACING } from '../common/theme';
 import { DesignTile } from './DesignTile';
 
 export type DesignTab = 'shapes' | 'presets';
+
+const TILE_WIDTHS = {
+  phone: { shapes: '33.33%', presets: '50%' },
+  tablet: { shapes: '20%', presets: '33.33%' },
+} as const;
 
 interface DesignPickerProps {
   units: UnitSystem;
@@ -35,6 +40,7 @@ function getDesignKey({ presetId, shape }: Design): string {
 export function DesignPicker({ units, selectedDesign, onSelect }: DesignPickerProps): ReactElement {
   const { t } = useTranslation();
   const [tab, setTab] = useState<DesignTab>(selectedDesign?.presetId ? 'presets' : 'shapes');
+  const deviceClass = useWindowDimensions().width < MAX_CONTENT_WIDTH ? 'phone' : 'tablet';
   const selectedKey = selectedDesign && getDesignKey(selectedDesign);
 
   const tiles = useMemo(() => {
@@ -74,7 +80,10 @@ export function DesignPicker({ units, selectedDesign, onSelect }: DesignPickerPr
       />
       <View role="radiogroup" style={styles.grid}>
         {tiles.map((tile) => (
-          <View key={getDesignKey(tile.design)} style={[styles.cell, styles[tab]]}>
+          <View
+            key={getDesignKey(tile.design)}
+            style={[styles.cell, { width: TILE_WIDTHS[deviceClass][tab] }]}
+          >
             <DesignTile
               {...tile}
               isSelected={getDesignKey(tile.design) === selectedKey}
@@ -90,6 +99,4 @@ export function DesignPicker({ units, selectedDesign, onSelect }: DesignPickerPr
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { padding: SPACING.xs },
-  shapes: { width: '33.33%' },
-  presets: { width: '50%' },
 });

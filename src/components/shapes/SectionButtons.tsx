@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addSection, removeSection } from '../../api/project/edits/sectionEdits';
@@ -7,7 +7,7 @@ import { useEditAction } from '../../hooks/useEditAction';
 import { useProject } from '../../hooks/useProject';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
-import { ConfirmDialog } from '../common/ConfirmDialog';
+import { RemoveButton } from '../common/RemoveButton';
 
 export function AddSectionButton(): ReactElement {
   const { t } = useTranslation();
@@ -32,30 +32,14 @@ export function RemoveSectionButton({ sectionIndex }: { sectionIndex: number }):
   const { t } = useTranslation();
   const { project } = useProject();
   const { refusal, runEdit } = useEditAction();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const label = t('shapes.removeLevel', { number: sectionIndex + 1 });
   return (
     <>
-      <Button
-        variant="text"
-        icon="trash-can-outline"
-        label={label}
-        onPress={() => setIsConfirming(true)}
+      <RemoveButton
+        label={t('shapes.removeLevel', { number: sectionIndex + 1 })}
+        confirmMessage={t('shapes.removeLevelMessage')}
+        onRemove={() => runEdit(removeSection(project.sections[sectionIndex].id))}
       />
       {refusal !== null && <Banner tone="fail" message={refusal} />}
-      {isConfirming && (
-        <ConfirmDialog
-          title={label}
-          message={t('shapes.removeLevelMessage')}
-          confirmLabel={t('common.remove')}
-          isDestructive
-          onConfirm={() => {
-            setIsConfirming(false);
-            runEdit(removeSection(project.sections[sectionIndex].id));
-          }}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
     </>
   );
 }

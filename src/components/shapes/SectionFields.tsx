@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { setElevation } from '../../api/project/edits/sectionEdits';
 import { getShapeChoices, type ShapeChoice } from '../../api/project/edits/shapeChoices';
 import { setShapeDimension } from '../../api/project/edits/shapeEdits';
-import { HEIGHT_RANGE_MM } from '../../api/project/limits';
 import { getShapeDimensions } from '../../api/project/shapes/shapeDimensions';
 import { useProject } from '../../hooks/useProject';
 import { FieldRow } from '../common/FieldRow';
+import { HeightField } from '../common/HeightField';
 import { LengthField } from '../common/LengthField';
 import { SegmentedControl } from '../common/SegmentedControl';
 
@@ -53,14 +52,7 @@ export function SectionFields({ sectionIndex }: { sectionIndex: number }): React
           ))}
         </FieldRow>
       )}
-      <LengthField
-        label={t('shapes.height')}
-        hint={t('shapes.heightHint', { context: units })}
-        valueMm={section.elevationMm}
-        rangeMm={HEIGHT_RANGE_MM}
-        units={units}
-        onCommit={(elevationMm) => editProject(setElevation(section.id, elevationMm))}
-      />
+      <HeightField section={section} />
       {choices.map((choice) => (
         <ShapeChoiceControl key={choice.key} choice={choice} />
       ))}

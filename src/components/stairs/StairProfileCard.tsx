@@ -23,7 +23,7 @@ export function StairProfileCard({ layout }: { layout: StairLayout }): ReactElem
   );
   const { units } = project;
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.drawing}>
         <DrawingView drawing={drawing} height={useDrawingHeight()} />
       </View>
@@ -46,4 +46,7 @@ export function StairProfileCard({ layout }: { layout: StairLayout }): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ drawing: { margin: -SPACING.md } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  drawing: { flexGrow: 1, margin: -SPACING.md },
+});

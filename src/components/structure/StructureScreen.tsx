@@ -2,10 +2,12 @@ import { Fragment, type ReactElement } from 'react';
 
 import { listScheduledFootings } from '../../api/drawing/footingSchedule';
 import { useDeckModel } from '../../hooks/useDeckModel';
+import { useIsWideWindow } from '../../hooks/useIsWideWindow';
 import { useProject } from '../../hooks/useProject';
 import { CheckedForm } from '../checks/CheckedForm';
 import { FixesSheet } from '../checks/FixesSheet';
 import { SectionSelector } from '../checks/SectionSelector';
+import { SplitView } from '../common/SplitView';
 import { getCheckTab } from '../navigation/getCheckTab';
 import { DeckingCard } from './DeckingCard';
 import { FramingCard } from './FramingCard';
@@ -16,11 +18,12 @@ import { SupportCard } from './SupportCard';
 export function StructureScreen(): ReactElement {
   const { project, selectedSection, editProject } = useProject();
   const model = useDeckModel();
+  const isWide = useIsWideWindow();
   const { units } = project;
   const checks = model.checks.filter(({ code }) => getCheckTab(code) === 'Structure');
   const footings = listScheduledFootings(model, selectedSection);
   return (
-    <>
+    <SplitView pane={isWide && <FramingPlanCard />}>
       <CheckedForm
         checks={checks.filter(({ sectionId }) => sectionId === selectedSection.id)}
         table={{
@@ -32,7 +35,7 @@ export function StructureScreen(): ReactElement {
         }}
       >
         <SectionSelector checks={checks} />
-        <FramingPlanCard />
+        {!isWide && <FramingPlanCard />}
         {/* The key discards text that a field refused on another level. */}
         <Fragment key={selectedSection.id}>
           <FramingCard />
@@ -46,6 +49,6 @@ export function StructureScreen(): ReactElement {
         </Fragment>
       </CheckedForm>
       <FixesSheet />
-    </>
+    </SplitView>
   );
 }

@@ -4,18 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { buildSceneContent, getFailedCodes } from '../../api/mesh/buildSceneContent';
+import { getFailedCodes, type SceneContent } from '../../api/mesh/buildSceneContent';
 import type { OrbitMode } from '../../api/mesh/camera/cameraMoves';
 import { VIEW_PRESETS, type ViewPresetId } from '../../api/mesh/camera/viewPresets';
 import { getLayerSolids, type MeshSolid } from '../../api/mesh/mesh';
-import { useDeckModel } from '../../hooks/useDeckModel';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
-import { useProject } from '../../hooks/useProject';
 import { useScreenshot } from '../../hooks/useScreenshot';
 import { useViewerCamera } from '../../hooks/useViewerCamera';
 import { useViewerGestures } from '../../hooks/useViewerGestures';
 import { useViewerLayers } from '../../hooks/useViewerLayers';
 import { Banner } from '../common/Banner';
+import { LoadingState } from '../common/LoadingState';
 import { MAX_CONTENT_WIDTH, SPACING, useColors } from '../common/theme';
 import { CameraToolbar } from './CameraToolbar';
 import { LayerBar } from './LayerBar';
@@ -24,14 +23,17 @@ import type { SceneRenderer } from './scene/sceneRenderer';
 import { SceneCanvas } from './SceneCanvas';
 import { ViewPresetBar } from './ViewPresetBar';
 
-export function DeckViewer(): ReactElement {
+interface DeckViewerProps {
+  content: SceneContent;
+  /** True while `content` is that of an earlier version of the deck. */
+  isOutdated: boolean;
+}
+
+export function DeckViewer({ content, isOutdated }: DeckViewerProps): ReactElement {
   const { t } = useTranslation();
   const backgroundColor = useColors().background;
   const isDark = useColorScheme() === 'dark';
   const isFocused = useIsFocused();
-  const { sections } = useProject().project;
-  const model = useDeckModel();
-  const content = useMemo(() => buildSceneContent(sections, model), [sections, model]);
 
   const [presetId, setPresetId] = useState<ViewPresetId>('isometric');
   const { visibleLayers, toggleLayer, setPresetHiddenLayers } = useViewerLayers();
@@ -40,7 +42,8 @@ export function DeckViewer(): ReactElement {
     [content, visibleLayers],
   );
   const [tappedSolid, setTappedSolid] = useState<MeshSolid | null>(null);
-  const selectedSolid = tappedSolid && visibleSolids.includes(tappedSolid) ? tappedSolid : null;
+  const selectedSolid =
+    !isOutdated && tappedSolid && visibleSolids.includes(tappedSolid) ? tappedSolid : null;
 
   const gate = usePremiumGate();
   const [chosenOrbitMode, setOrbitMode] = useState<OrbitMode>('free');
@@ -105,6 +108,11 @@ export function DeckViewer(): ReactElement {
             )}
           </View>
         </GestureDetector>
+        {isOutdated && (
+          <View style={[StyleSheet.absoluteFill, { backgroundColor }]}>
+            <LoadingState />
+          </View>
+        )}
         <CameraToolbar
           gate={gate}
           orbitMode={orbitMode}

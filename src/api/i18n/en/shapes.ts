@@ -3,7 +3,6 @@ export const shapes = {
   shapesTab: 'Shapes',
   presetsTab: 'Presets',
   presetDetail: '{{area}} · {{height}} high',
-  planSummary: 'Plan of the deck: {{shape}}, {{area}}',
   types: {
     rectangle: 'Rectangle',
     l_shape: 'L shape',

@@ -5,7 +5,6 @@ export const shapes: typeof english = {
   shapesTab: 'Formas',
   presetsTab: 'Plantillas',
   presetDetail: '{{area}} · altura {{height}}',
-  planSummary: 'Plano de la terraza: {{shape}}, {{area}}',
   types: {
     rectangle: 'Rectángulo',
     l_shape: 'En L',
