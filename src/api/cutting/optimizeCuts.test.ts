@@ -161,3 +161,13 @@ describe('on 40 deck instances with proven optima', () => {
     expect(Math.max(...excessPercents)).toBeLessThanOrEqual(1.5);
   });
 });
+
+test('a small order gets its optimum where repacking a few boards cannot reach it', async () => {
+  const countByCutLength = { 1116: 2, 1104: 1, 1100: 1, 1088: 2, 1076: 3, 1060: 3, 632: 15 };
+  const requiredCuts = Object.entries(countByCutLength).map(([length, count]) => ({
+    length: Number(length),
+    count,
+  }));
+  const lengthsFt = await getPurchasedLengthsFt({ ...createProblem([]), requiredCuts });
+  expect(sumBy(lengthsFt, Number)).toBe(118);
+});

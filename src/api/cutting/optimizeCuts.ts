@@ -3,6 +3,7 @@ import { improveBoards } from './improveBoards';
 import { getPatternKey, type Demand, type Stock } from './packing';
 import { solveRelaxation } from './relaxation';
 import { roundRelaxation } from './roundRelaxation';
+import { searchBoards } from './searchBoards';
 import { createTimeSlicer } from './timeSlice';
 
 /** Shared by all the linear programs of one problem. */
@@ -87,7 +88,8 @@ export async function optimizeCuts(
 
   const relaxation = await solveRelaxation(stocks, demands, PIVOT_BUDGET, yieldIfDue);
   const roundedBoards = await roundRelaxation(stocks, demands, relaxation, yieldIfDue);
-  const boards = await improveBoards(stocks, roundedBoards, relaxation, yieldIfDue);
+  const improvedBoards = await improveBoards(stocks, roundedBoards, relaxation, yieldIfDue);
+  const boards = await searchBoards(stocks, demands, improvedBoards, relaxation, yieldIfDue);
 
   const patterns = [...groupBy(boards, getPatternKey).values()].map((group) => ({
     stockLength: group[0].stock.capacity - problem.kerf,
