@@ -10,8 +10,12 @@ import {
 } from 'clipper2-ts';
 
 import { groupBy, sumBy } from '../../src/api/collections';
+import { createLocalAxes, getPlanRectangle } from '../../src/api/geometry/localAxes';
+import { getRegionEdges } from '../../src/api/geometry/outline';
 import { getDirection, getDistance, getDotProduct, type Point } from '../../src/api/geometry/point';
 import {
+  getDistanceToRing,
+  getRegionArea,
   getRings,
   getRingSegments,
   getSignedArea,
@@ -26,6 +30,7 @@ import { getLongestStockMm } from '../../src/api/lumber/stockLengths';
 import type { DeckModel } from '../../src/api/model/deckModel';
 import type { Member, MemberType } from '../../src/api/model/member';
 import type { Project } from '../../src/api/project/projectSchema';
+import type { Section } from '../../src/api/project/sectionSchema';
 import { MM_PER_INCH } from '../../src/api/units/conversion';
 
 const CLIPPER_SCALE = 100;
@@ -96,11 +101,6 @@ export function findButtJoints(boards: readonly Member[]): Point[] {
   return [...groups.values()]
     .filter((cuts) => cuts.some(({ id }) => id !== cuts[0].id))
     .map(([cut]) => cut.middle);
-}
-
-function getDistanceToRing(point: Point, ring: readonly Point[]): number {
-  if (isPointInRing(point, ring)) return 0;
-  return Math.min(...getRingSegments(ring).map((segment) => getDistanceToSegment(point, segment)));
 }
 
 function findPointsOffFraming(
@@ -183,4 +183,38 @@ export function findInvalidPieces(project: Project, model: DeckModel): string[] 
         : [];
     },
   );
+}
+
+/** For a level with no stair: its uprights and the house must enclose the center of a 4 in sphere. */
+export function isSphereEnclosed(section: Section, model: DeckModel): boolean {
+  const uprights = getLevelMembers(model, section.id, ['baluster', 'guard_post']).map(
+    ({ profile }) => profile.pointsMm,
+  );
+  const walls = getRegionEdges(section)
+    .filter(({ isHouseEdge }) => isHouseEdge)
+    .map(({ start, direction, lengthMm }) =>
+      getPlanRectangle(createLocalAxes(start, direction), {
+        minX: 0,
+        minY: -1,
+        maxX: lengthMm,
+        maxY: 0,
+      }),
+    );
+  const barriers = inflatePaths(
+    [...uprights, ...walls].map(convertToPath),
+    (2 * MM_PER_INCH + 0.2) * CLIPPER_SCALE,
+    JoinType.Round,
+    EndType.Polygon,
+  );
+  const enclosedAreaMm2 = -Math.min(...barriers.map(getSignedArea)) / CLIPPER_SCALE ** 2;
+  return enclosedAreaMm2 > getRegionArea(section) / 4;
+}
+
+export function findRepeatedCorners(_project: Project, model: DeckModel): string[] {
+  return model.members
+    .filter(({ type }) => type === 'board' || type === 'border')
+    .filter(({ profile }) =>
+      getRingSegments(profile.pointsMm).some((edge) => getSegmentLength(edge) < 0.001),
+    )
+    .map(({ id }) => `${id} repeats a corner`);
 }

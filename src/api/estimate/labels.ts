@@ -101,11 +101,7 @@ export function describeCuts(
 }
 
 /** Such as `3'-9 1/2" (with 6" to trim)`. */
-export function describeSlotLength(
-  { lengthMm, trimMm }: Slot,
-  t: Translator,
-  units: UnitSystem,
-): string {
+function describeSlotLength({ lengthMm, trimMm }: Slot, t: Translator, units: UnitSystem): string {
   const length = formatLength(lengthMm, units);
   return isGreaterThan(trimMm, 0)
     ? t('items.cut.withTrim', { length, trim: formatShortLength(trimMm, units) })

@@ -4,7 +4,7 @@ import { createTimeSlicer } from '../cutting/timeSlice';
 import { getLongestStockMm, getStockLengthsFt } from '../lumber/stockLengths';
 import { getUnitPriceCents } from '../pricing/itemPrices';
 import type { PriceList } from '../pricing/priceList';
-import { MM_PER_FOOT, MM_PER_INCH } from '../units/conversion';
+import { MM_PER_FOOT, MM_PER_INCH, MM_PER_SIXTEENTH } from '../units/conversion';
 import { divideRoundingUp, isAtMost } from '../units/tolerance';
 import { getCuttingPlan } from './cuttingPlanCache';
 import type { CutListRow, Slot, StockPattern, StockPlan } from './estimate';
@@ -24,7 +24,7 @@ interface Cut {
 
 /** Rounds up, so that an exact fit survives and a real piece never exceeds its slot. */
 function convertToSixteenths(lengthMm: number): number {
-  return divideRoundingUp(lengthMm, MM_PER_INCH / 16);
+  return divideRoundingUp(lengthMm, MM_PER_SIXTEENTH);
 }
 
 function createCut(row: CutListRow, fullTrimMm: number, longestStockMm: number): Cut {

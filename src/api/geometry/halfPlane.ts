@@ -2,7 +2,7 @@
 // call per board is too slow without a JIT.
 import { sumBy } from '../collections';
 import { getDirection, getNormal, interpolatePoints, type Point } from './point';
-import { getRingSegments, getSignedArea } from './polygon';
+import { areBoundsOverlapping, getBounds, getRingSegments, getSignedArea } from './polygon';
 
 /** Outlines have a positive signed area and holes a negative one. */
 export type Rings = readonly (readonly Point[])[];
@@ -92,6 +92,8 @@ export function clipToHalfPlane(rings: Rings, { origin, normal }: HalfPlane): Ri
 
 /** `convexRing` has a positive signed area. */
 export function clipToConvexRing(rings: Rings, convexRing: readonly Point[]): Rings {
+  const bounds = getBounds(convexRing);
+  if (!rings.some((ring) => areBoundsOverlapping(getBounds(ring), bounds))) return [];
   return getRingSegments(convexRing).reduce(
     (clipped, { start, end }) =>
       clipToHalfPlane(clipped, { origin: start, normal: getNormal(getDirection(start, end)) }),

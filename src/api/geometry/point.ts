@@ -1,3 +1,5 @@
+import { ANGLE_TOLERANCE_RAD } from './angle';
+
 /**
  * A plan position or vector in millimeters. Seen from above with the house at the top, x runs to
  * the right along the house and y runs down the page, away from it.
@@ -38,7 +40,9 @@ export function getCrossProduct(first: Point, second: Point): number {
 }
 
 export function getDistance(first: Point, second: Point): number {
-  return Math.sqrt((second.x - first.x) ** 2 + (second.y - first.y) ** 2);
+  const deltaX = second.x - first.x;
+  const deltaY = second.y - first.y;
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
 /** The unit vector from `start` to `end`, which must differ. */
@@ -54,4 +58,9 @@ export function getNormal(direction: Point): Point {
 
 export function createPoint3(point: Point, z: number): Point3 {
   return { x: point.x, y: point.y, z };
+}
+
+/** For unit vectors. Opposite directions are parallel too. */
+export function areParallel(first: Point, second: Point): boolean {
+  return Math.abs(getCrossProduct(first, second)) <= ANGLE_TOLERANCE_RAD;
 }

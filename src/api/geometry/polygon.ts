@@ -1,5 +1,5 @@
-import type { Point } from './point';
-import type { Segment } from './segment';
+import { getDistance, type Point } from './point';
+import { getDistanceToSegment, type Segment } from './segment';
 
 export interface Bounds {
   minX: number;
@@ -38,14 +38,27 @@ export function getRegionArea(region: Region): number {
 }
 
 export function getBounds(points: readonly Point[]): Bounds {
-  const bounds = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
-  for (const { x, y } of points) {
-    if (x < bounds.minX) bounds.minX = x;
-    if (x > bounds.maxX) bounds.maxX = x;
-    if (y < bounds.minY) bounds.minY = y;
-    if (y > bounds.maxY) bounds.maxY = y;
+  let minX = Infinity;
+  let minY = Infinity;
+  let maxX = -Infinity;
+  let maxY = -Infinity;
+  for (let index = 0; index < points.length; index++) {
+    const { x, y } = points[index];
+    if (x < minX) minX = x;
+    if (x > maxX) maxX = x;
+    if (y < minY) minY = y;
+    if (y > maxY) maxY = y;
   }
-  return bounds;
+  return { minX, minY, maxX, maxY };
+}
+
+export function areBoundsOverlapping(first: Bounds, second: Bounds): boolean {
+  return (
+    first.minX < second.maxX &&
+    first.maxX > second.minX &&
+    first.minY < second.maxY &&
+    first.maxY > second.minY
+  );
 }
 
 /** Even-odd rule. A point exactly on the boundary may count as either side. */
@@ -65,5 +78,29 @@ export function isPointInRing(point: Point, ring: readonly Point[]): boolean {
 export function isPointInRegion(point: Point, region: Region): boolean {
   return (
     isPointInRing(point, region.outline) && !region.holes.some((hole) => isPointInRing(point, hole))
+  );
+}
+
+/** 0 for a point inside the ring. */
+export function getDistanceToRing(point: Point, ring: readonly Point[]): number {
+  if (isPointInRing(point, ring)) return 0;
+  return Math.min(...getRingSegments(ring).map((segment) => getDistanceToSegment(point, segment)));
+}
+
+/** For rings whose edges do not cross. A ring of one or two points is a point or a segment. */
+export function getDistanceBetweenRings(first: readonly Point[], second: readonly Point[]): number {
+  return Math.min(
+    ...first.map((point) => getDistanceToRing(point, second)),
+    ...second.map((point) => getDistanceToRing(point, first)),
+  );
+}
+
+/** Of consecutive points within `toleranceMm` of each other, keeps the last. */
+export function removeRepeatedPoints<P extends Point>(
+  ring: readonly P[],
+  toleranceMm: number,
+): P[] {
+  return ring.filter(
+    (point, index) => getDistance(point, ring[(index + 1) % ring.length]) > toleranceMm,
   );
 }

@@ -33,13 +33,14 @@ export function getProjectionFraction(point: Point, { start, end }: Segment): nu
   return ((point.x - start.x) * deltaX + (point.y - start.y) * deltaY) / lengthSquared;
 }
 
-export function getClosestPoint(point: Point, segment: Segment): Point {
-  const fraction = Math.min(1, Math.max(0, getProjectionFraction(point, segment)));
-  return interpolatePoints(segment.start, segment.end, fraction);
-}
-
+/** Allocates nothing, because framing calls it more than any other function. */
 export function getDistanceToSegment(point: Point, segment: Segment): number {
-  return getDistance(point, getClosestPoint(point, segment));
+  const { start, end } = segment;
+  const projection = getProjectionFraction(point, segment);
+  const fraction = projection < 0 ? 0 : projection > 1 ? 1 : projection;
+  const deltaX = start.x + (end.x - start.x) * fraction - point.x;
+  const deltaY = start.y + (end.y - start.y) * fraction - point.y;
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
 /** Distance from the segment's line; positive on the side that `getNormal` points to. */
@@ -81,13 +82,27 @@ export function getDistanceBetweenSegments(first: Segment, second: Segment): num
   );
 }
 
+function areRangesNear(
+  start: number,
+  end: number,
+  otherStart: number,
+  otherEnd: number,
+  distance: number,
+): boolean {
+  const min = (start < end ? start : end) - distance;
+  const max = (start < end ? end : start) + distance;
+  return (otherStart >= min || otherEnd >= min) && (otherStart <= max || otherEnd <= max);
+}
+
 /** A quick test that is true for any two segments within `distanceMm` of each other. */
-export function areSegmentBoundsNear(first: Segment, second: Segment, distanceMm: number): boolean {
+export function areSegmentBoundsNear(
+  { start, end }: Segment,
+  other: Segment,
+  distanceMm: number,
+): boolean {
   return (
-    Math.min(first.start.y, first.end.y) - distanceMm <= Math.max(second.start.y, second.end.y) &&
-    Math.min(second.start.y, second.end.y) - distanceMm <= Math.max(first.start.y, first.end.y) &&
-    Math.min(first.start.x, first.end.x) - distanceMm <= Math.max(second.start.x, second.end.x) &&
-    Math.min(second.start.x, second.end.x) - distanceMm <= Math.max(first.start.x, first.end.x)
+    areRangesNear(start.y, end.y, other.start.y, other.end.y, distanceMm) &&
+    areRangesNear(start.x, end.x, other.start.x, other.end.x, distanceMm)
   );
 }
 

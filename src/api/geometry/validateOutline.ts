@@ -1,5 +1,11 @@
 import { createFailure, createSuccess, type Result } from '../result';
-import { isAtLeast, isAtMost, isLessThan, isSameLength } from '../units/tolerance';
+import {
+  isAtLeast,
+  isAtMost,
+  isLessThan,
+  isSameLength,
+  LENGTH_TOLERANCE_MM,
+} from '../units/tolerance';
 import { getRingEdges, type OutlineEdge, type OutlineVertex } from './outline';
 import {
   EDGE_LENGTH_RANGE_MM,
@@ -7,8 +13,7 @@ import {
   MAX_VERTEX_COUNT,
   MIN_OUTLINE_WIDTH_MM,
 } from './outlineLimits';
-import { getDistance } from './point';
-import { getSignedArea } from './polygon';
+import { getSignedArea, removeRepeatedPoints } from './polygon';
 import { getDistanceToSegment, getSignedDistance } from './segment';
 import { findSelfIntersection, type SelfIntersection } from './selfIntersection';
 
@@ -36,12 +41,6 @@ export function reverseRing(ring: readonly OutlineVertex[]): OutlineVertex[] {
       return { ...vertex, x, y };
     })
     .reverse();
-}
-
-function removeRepeatedVertices(ring: readonly OutlineVertex[]): OutlineVertex[] {
-  return ring.filter(
-    (vertex, index) => !isSameLength(getDistance(vertex, ring[(index + 1) % ring.length]), 0),
-  );
 }
 
 function findEdgeLengthError(edges: readonly OutlineEdge[]): OutlineError | null {
@@ -72,7 +71,7 @@ function findNarrowError(edges: readonly OutlineEdge[]): OutlineError | null {
 export function validateOutline(
   vertices: readonly OutlineVertex[],
 ): Result<OutlineVertex[], OutlineError> {
-  const ring = removeRepeatedVertices(vertices);
+  const ring = removeRepeatedPoints(vertices, LENGTH_TOLERANCE_MM);
   if (ring.length < MIN_VERTEX_COUNT)
     return createFailure({ code: 'too_few_vertices', edgeIds: [] });
   if (ring.length > MAX_VERTEX_COUNT)

@@ -39,6 +39,7 @@ export const ACTUAL_SIZES: Record<LumberSize, CrossSection> = {
 
 /** Actual thickness of all 2x lumber: joists, rims, ledgers and beam plies. */
 export const LUMBER_THICKNESS_MM = 1.5 * MM_PER_INCH;
+export const HALF_THICKNESS_MM = LUMBER_THICKNESS_MM / 2;
 
 export const BOARD_THICKNESS_MM: Record<BoardThickness, number> = {
   '5/4': MM_PER_INCH,

@@ -3,6 +3,7 @@ import { getRegionArea } from '../geometry/polygon';
 import type { Project } from '../project/projectSchema';
 import { mergeAssemblies } from './assembly';
 import { buildSurfaces } from './buildSurfaces';
+import { checkPostSpacing } from './checks/crowdedPosts';
 import { checkSpecialOrders } from './checks/specialOrderCheck';
 import type { DeckModel } from './deckModel';
 import { buildFrame } from './framing/buildFrame';
@@ -23,6 +24,10 @@ export function buildDeckModel(project: Project): DeckModel {
     deckings: surfaces.deckings,
     stairs: surfaces.stairs,
     guardRuns: surfaces.guardRuns,
-    checks: [...checks, ...checkSpecialOrders(members, project.priceList.stockLengthsFt)],
+    checks: [
+      ...checks,
+      ...checkPostSpacing(frames),
+      ...checkSpecialOrders(members, project.priceList.stockLengthsFt),
+    ],
   };
 }

@@ -10,6 +10,7 @@ import { findCollisions } from '../../../test/support/surfaceCollisions';
 import {
   findCoverageViolations,
   findInvalidPieces,
+  findRepeatedCorners,
   findUnsupportedEnds,
   findUnsupportedJoints,
   findWideBalusterGaps,
@@ -37,6 +38,7 @@ const INVARIANTS = [
   ['every butt joint is on framing', findUnsupportedJoints],
   ['no automatic baluster gap reaches 4 in', findWideBalusterGaps],
   ['every length is finite, positive and within the stock', findInvalidPieces],
+  ['no board repeats a corner', findRepeatedCorners],
 ] as const;
 
 describe.each(DESIGNS)('a new project of %j', (options) => {

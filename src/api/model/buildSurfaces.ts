@@ -46,10 +46,11 @@ export function buildSurfaces(project: Project, frames: readonly Frame[]): Surfa
     return { layer, guards, decking, blocking };
   });
 
-  const surroundings = { sections: project.sections, flights, houseFootprints };
+  const footings = frames.flatMap((frame) => frame.footings);
+  const surroundings = { sections: project.sections, flights, houseFootprints, footings };
   const stairs = flights.map((flight) => {
     const { layer, guards } = sectionParts[project.sections.indexOf(flight.section)];
-    return buildStair(project, flight, { layer, guardUprights: guards.uprights }, surroundings);
+    return buildStair(project, flight, { layer, guards }, surroundings);
   });
 
   const assembly = mergeAssemblies([

@@ -1,6 +1,7 @@
 import type { Point3 } from '../geometry/point';
 import type { BoardThickness, LumberSize } from '../lumber/sizes';
 import type { Material } from '../lumber/species';
+import { MM_PER_INCH } from '../units/conversion';
 
 /** In build order, which is also the order of the cut list. */
 export const MEMBER_TYPES = [
@@ -66,3 +67,6 @@ export interface Member extends UnmarkedMember {
 }
 
 export const SQUARE_CUTS: readonly [number, number] = [0, 0];
+
+/** A shorter block splits when it is nailed. */
+export const MIN_BLOCK_LENGTH_MM = 2 * MM_PER_INCH;

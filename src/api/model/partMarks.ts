@@ -1,5 +1,5 @@
 import { groupBy } from '../collections';
-import { MM_PER_INCH } from '../units/conversion';
+import { MM_PER_SIXTEENTH } from '../units/conversion';
 import { divideRoundingDown } from '../units/tolerance';
 import type { Member, MemberType, UnmarkedMember } from './member';
 
@@ -27,10 +27,8 @@ const MARK_PREFIXES: Record<MemberType, string> = {
   handrail: 'H',
 };
 
-const SIXTEENTH_MM = MM_PER_INCH / 16;
-
 function countSixteenths(lengthMm: number): number {
-  return divideRoundingDown(lengthMm + SIXTEENTH_MM / 2, SIXTEENTH_MM);
+  return divideRoundingDown(lengthMm + MM_PER_SIXTEENTH / 2, MM_PER_SIXTEENTH);
 }
 
 /** Equal for pieces that are cut the same way, to the sixteenth and the half degree. */
@@ -47,14 +45,17 @@ function getPartKey({
   return `${material} ${size} ${boardWidthMm} ${countSixteenths(ripWidthMm)} ${countSixteenths(lengthMm)} ${smallerHalfDegrees} ${largerHalfDegrees}`;
 }
 
-/** Numbers the distinct parts of each member type, longest first. The result is grouped by part. */
+/**
+ * Numbers the distinct parts of each member type, longest first. The result is grouped by part.
+ * Members are marked in place, because copying each one is slow without a JIT.
+ */
 export function assignPartMarks(members: readonly UnmarkedMember[]): Member[] {
   return [...groupBy(members, ({ type }) => type)].flatMap(([type, typeMembers]) =>
     [...groupBy(typeMembers, getPartKey).values()]
       .sort((first, second) => second[0].lengthMm - first[0].lengthMm)
       .flatMap((partMembers, index) => {
-        const mark = `${MARK_PREFIXES[type]}${index + 1}`;
-        return partMembers.map((member) => ({ ...member, mark }));
+        const marking = { mark: `${MARK_PREFIXES[type]}${index + 1}` };
+        return partMembers.map((member) => Object.assign(member, marking));
       }),
   );
 }

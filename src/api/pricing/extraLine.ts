@@ -7,7 +7,7 @@ import {
   MAX_EXTRA_LINE_COUNT,
 } from './limits';
 
-export const ExtraLineSchema = v.object({
+const ExtraLineSchema = v.object({
   id: v.pipe(v.string(), v.nonEmpty()),
   label: v.pipe(v.string(), v.nonEmpty(), v.maxCodePoints(MAX_EXTRA_LABEL_LENGTH)),
   amountCents: createCentsSchema(EXTRA_AMOUNT_RANGE_CENTS),

@@ -1,6 +1,6 @@
 import type { CheckCode } from '../model/checks/check';
-import * as frame from './frameRemedies';
 import type { Remedy } from './remedy';
+import * as frame from './frameRemedies';
 import * as surface from './surfaceRemedies';
 
 const STAIR_PLACEMENT_REMEDIES = [
@@ -24,6 +24,7 @@ export const REMEDIES_BY_CHECK: Record<CheckCode, Remedy[]> = {
   joist_cantilever: [frame.resetCantilever, frame.deepenJoists],
   beam_span: [frame.resetCantilever, frame.addBeams],
   beam_cantilever: [frame.resetCantilever],
+  beam_bearing: [frame.enlargePosts],
   flush_beam_depth: [frame.deepenBeams, frame.selectDropBeam, frame.reduceJoistDepth],
   post_height: [frame.enlargePosts, frame.addBeams],
   footing_size: [frame.resetFootingDiameter, frame.addBeams],
@@ -39,7 +40,7 @@ export const REMEDIES_BY_CHECK: Record<CheckCode, Remedy[]> = {
   decking_last_row: [surface.changeBoardGap],
   guard_required: [surface.restoreGuards],
   guard_level_gap: [],
-  guard_opening: [surface.resetBalusterGap],
+  guard_opening: [surface.resetBalusterGap, ...STAIR_PLACEMENT_REMEDIES],
   guard_rim_depth: [frame.deepenJoists, frame.deepenBeams],
   guard_post_spacing: [],
   stair_position: STAIR_PLACEMENT_REMEDIES,

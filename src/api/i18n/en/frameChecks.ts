@@ -26,6 +26,10 @@ export const frameChecks = {
     warn: 'A beam overhangs {{actualMm}}, over 95% of the {{allowableMm}} allowed.',
     fail: 'A beam overhangs {{actualMm}}, but only {{allowableMm}} is allowed.',
   },
+  beam_bearing: {
+    title: 'Beam bearing',
+    fail: 'The beam is {{actualMm}} wide, but its posts are only {{allowableMm}}. Use larger posts.',
+  },
   flush_beam_depth: {
     title: 'Flush beam depth',
     within: 'The flush beam is at least as deep as its joists.',

@@ -30,6 +30,8 @@ export const surfaceChecks = {
     within: 'The widest gap is {{actualMm}}, so a {{allowableMm}} sphere cannot pass.',
     beyond:
       'A gap of {{actualMm}} lets a {{allowableMm}} sphere pass. Choose a smaller maximum gap.',
+    at_stair:
+      'There is a gap of {{actualMm}} between the stair’s railing and the deck’s. Move the stair, or close the gap to under {{allowableMm}}.',
   },
   guard_rim_depth: {
     title: 'Railing post support',
@@ -57,6 +59,7 @@ export const surfaceChecks = {
     house: 'The stair runs into the house. Move it.',
     deck: 'The stair or its railing runs into the deck. Move it.',
     stair: 'The stair overlaps another stair or its railing. Move one of them.',
+    pier: 'A concrete pier stands in the way of the stair or its landing pad. Move the stair, or fit it around the pier on site.',
     guard: 'The stair runs into the railing of the lower level. Move it.',
   },
   stair_rise: {

@@ -28,6 +28,10 @@ export const frameChecks: typeof english = {
     warn: 'Una viga tiene un voladizo de {{actualMm}}, más del 95% del permitido de {{allowableMm}}.',
     fail: 'Una viga tiene un voladizo de {{actualMm}}, pero solo se permite {{allowableMm}}.',
   },
+  beam_bearing: {
+    title: 'Apoyo de la viga',
+    fail: 'La viga mide {{actualMm}} de ancho, pero sus postes miden solo {{allowableMm}}. Use postes más grandes.',
+  },
   flush_beam_depth: {
     title: 'Altura de la viga al ras',
     within: 'La viga al ras es al menos tan alta como sus viguetas.',

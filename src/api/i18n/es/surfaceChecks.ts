@@ -34,6 +34,8 @@ export const surfaceChecks: typeof english = {
       'La mayor separación es de {{actualMm}}, así que no pasa una esfera de {{allowableMm}}.',
     beyond:
       'Una separación de {{actualMm}} deja pasar una esfera de {{allowableMm}}. Elija una separación máxima menor.',
+    at_stair:
+      'Hay un hueco de {{actualMm}} entre la baranda de la escalera y la de la terraza. Mueva la escalera o cierre el hueco a menos de {{allowableMm}}.',
   },
   guard_rim_depth: {
     title: 'Apoyo de los postes de baranda',
@@ -64,6 +66,7 @@ export const surfaceChecks: typeof english = {
     house: 'La escalera choca con la casa. Muévala.',
     deck: 'La escalera o su baranda choca con la terraza. Muévala.',
     stair: 'La escalera se superpone con otra o con su baranda. Mueva una de las dos.',
+    pier: 'Un pilar de concreto estorba a la escalera o a su losa. Mueva la escalera o ajústela al pilar en la obra.',
     guard: 'La escalera choca con la baranda del nivel inferior. Muévala.',
   },
   stair_rise: {

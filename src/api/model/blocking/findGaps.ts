@@ -23,6 +23,11 @@ interface Obstruction extends Range {
 }
 
 /** A face that crosses the whole band is followed by the cut; any other is met square. */
+function findCut(faces: readonly BandCut[], x: number): BandCut {
+  for (const face of faces) if (face.atMinY === x || face.atMaxY === x) return face;
+  return { atMinY: x, atMaxY: x };
+}
+
 function findObstruction(ring: readonly Point[], band: Bounds): Obstruction | null {
   const minY = band.minY + CONTACT_TOLERANCE_MM;
   const maxY = band.maxY - CONTACT_TOLERANCE_MM;
@@ -43,9 +48,7 @@ function findObstruction(ring: readonly Point[], band: Bounds): Obstruction | nu
     if (low.y <= minY && high.y >= maxY) faces.push({ atMinY, atMaxY });
   }
   if (max <= band.minX || min >= band.maxX) return null;
-  const getCut = (x: number): BandCut =>
-    faces.find((face) => face.atMinY === x || face.atMaxY === x) ?? { atMinY: x, atMaxY: x };
-  return { min, max, nearCut: getCut(min), farCut: getCut(max) };
+  return { min, max, nearCut: findCut(faces, min), farCut: findCut(faces, max) };
 }
 
 /** The one cut that clears two members which stand side by side across the band. */
@@ -68,7 +71,8 @@ export function findGaps(index: FramingIndex, axes: LocalAxes, band: Bounds): Ga
   const gaps: Gap[] = [];
   let min = band.minX;
   let startCut: BandCut | null = null;
-  for (const [obstructionIndex, obstruction] of obstructions.entries()) {
+  for (let obstructionIndex = 0; obstructionIndex < obstructions.length; obstructionIndex++) {
+    const obstruction = obstructions[obstructionIndex];
     if (obstruction.min > min + CONTACT_TOLERANCE_MM) {
       let endCut = obstruction.nearCut;
       for (

@@ -5,6 +5,7 @@ import type { Section } from '../../project/sectionSchema';
 import { MM_PER_INCH } from '../../units/conversion';
 import { isLessThan } from '../../units/tolerance';
 import type { Frame } from '../framing/frame';
+import { MIN_BLOCK_LENGTH_MM } from '../member';
 import { createMemberList, type MemberList } from '../memberList';
 import { createLevelSolid } from '../solids';
 import { findGaps, type BandCut } from './findGaps';
@@ -18,8 +19,6 @@ export interface JoistLayer {
   blocks: MemberList;
 }
 
-/** A shorter block splits when it is nailed. */
-export const MIN_BLOCK_LENGTH_MM = 2 * MM_PER_INCH;
 /** About 70° off square. A longer bevel is a feather edge, so that end is cut square. */
 const MAX_BEVEL_MM = 4 * MM_PER_INCH;
 

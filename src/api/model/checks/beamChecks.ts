@@ -1,5 +1,6 @@
 import { MAX_CANTILEVER_RATIO } from '../../irc/joistCantilevers';
 import { ACTUAL_SIZES } from '../../lumber/sizes';
+import { isAtMost } from '../../units/tolerance';
 import type { BuiltBeam } from '../framing/details/frameMembers';
 import type { FrameSettings } from '../framing/frameSettings';
 import { getBeamCantileverMm } from '../framing/posts/postSpacing';
@@ -64,11 +65,27 @@ function checkFlushBeamDepth(beams: readonly BuiltBeam[], { structure }: FrameSe
   );
 }
 
+/** A beam must bear across its whole width. Nothing when it does, which is with all but the narrowest post. */
+function checkBeamBearing(
+  beams: readonly BuiltBeam[],
+  { beamWidthMm, postWidthMm }: FrameSettings,
+): Finding[] {
+  if (beams.length === 0 || isAtMost(beamWidthMm, postWidthMm)) return [];
+  return [
+    createFinding('beam_bearing', 'fail', 'fail', {
+      codeSection: 'R507.5.1',
+      comparison: { actualMm: beamWidthMm, allowableMm: postWidthMm, bound: 'maximum' },
+      memberIds: listMemberIds(beams),
+    }),
+  ];
+}
+
 export function checkBeams(beams: readonly BuiltBeam[], settings: FrameSettings): Finding[] {
   const cantilevers = beams.flatMap((beam) => measureCantilevers(beam, settings));
   return [
     ...checkBeamSpans(beams, settings),
     ...checkSpans('beam_cantilever', cantilevers, { codeSection: CODE_SECTION, isEstimate: false }),
+    ...checkBeamBearing(beams, settings),
     ...(settings.beamStyle === 'flush' && beams.length > 0
       ? [checkFlushBeamDepth(beams, settings)]
       : []),

@@ -1,9 +1,9 @@
 import { findMaxBy } from '../../collections';
+import { getMinFootingSize } from '../../irc/footingSizes';
 import { getAllowablePostHeightMm } from '../../irc/postHeights';
 import { MM2_PER_SQUARE_FOOT } from '../../units/conversion';
 import { isAtLeast, isAtMost } from '../../units/tolerance';
 import type { Footing } from '../footing';
-import { findRequiredFootingSize } from '../framing/details/footings';
 import type { FrameSettings } from '../framing/frameSettings';
 import type { LoadedPost } from '../framing/loads/distributeLoad';
 import type { UnmarkedMember } from '../member';
@@ -55,13 +55,14 @@ function checkFootingSize(
   settings: FrameSettings,
 ): Finding {
   const { soilBearingPsf } = settings.site;
+  const { designLoad } = settings.structure;
   const findRequiredMm = ({ tributaryAreaSqft }: LoadedPost): number | undefined =>
-    findRequiredFootingSize(tributaryAreaSqft, settings)?.diameterMm;
+    getMinFootingSize({ tributaryAreaSqft, soilBearingPsf, designLoad })?.diameterMm;
   const actualMm = foundation.footings[0].diameterMm;
   const bearingAreaSqft = (Math.PI * (actualMm / 2) ** 2) / MM2_PER_SQUARE_FOOT;
   const details = {
     codeSection: 'R507.3.1',
-    isEstimate: settings.structure.designLoad.kind === 'custom',
+    isEstimate: designLoad.kind === 'custom',
     values: {
       loadLb: heaviestPost.loadLb,
       capacityLb: bearingAreaSqft * soilBearingPsf,

@@ -1,4 +1,5 @@
 import { createTestProject, editTestProject } from '../../../../test/support/createTestProject';
+import { buildEditedModel } from '../../../../test/support/surfaceQueries';
 import { createTranslator } from '../../i18n/translator';
 import { parseLength } from '../../units/parseLength';
 import { buildDeckModel } from '../buildDeckModel';
@@ -137,4 +138,23 @@ test('a message formats lengths and loads in the given units', () => {
   expect(describeCheck(check, createTranslator('en'), 'imperial').message).toBe(
     'A footing carries 2,469 lb and must be 19 1/4" across. At 12" the soil bears 1,178 lb.',
   );
+});
+
+test.each([
+  ['4x4', 'fail'],
+  ['4x6', undefined],
+])('for a three-ply beam on %s posts, beam_bearing is %s', (postSize, expectedStatus) => {
+  expect(findCheck('beam_bearing', { structure: { beamPlyCount: 3, postSize } })?.status).toBe(
+    expectedStatus,
+  );
+});
+
+test('posts of two levels that crowd their shared edge warn on both levels', () => {
+  const { checks } = buildEditedModel({ presetId: 'terraced' }, ({ shape, sections }) => {
+    shape.attachedSections[0].offsetMm = 0;
+    for (const { structure } of sections) structure.beamStyle = 'flush';
+  });
+  expect(
+    checks.filter(({ code }) => code === 'post_spacing').map(({ sectionId }) => sectionId),
+  ).toEqual(['section-1', 'section-2']);
 });

@@ -1,7 +1,14 @@
-import type { Rings } from '../../geometry/halfPlane';
+import { CONTACT_TOLERANCE_MM, type Rings } from '../../geometry/halfPlane';
 import { getBoundsRing, getLocalRing, type LocalAxes } from '../../geometry/localAxes';
 import { interpolatePoints, type Point } from '../../geometry/point';
-import { getBounds, getSignedArea, isPointInRing, type Bounds } from '../../geometry/polygon';
+import {
+  areBoundsOverlapping,
+  getBounds,
+  getSignedArea,
+  isPointInRing,
+  removeRepeatedPoints,
+  type Bounds,
+} from '../../geometry/polygon';
 import { subtractRectangle } from '../../geometry/subtractRectangle';
 import { BOARD_THICKNESS_MM } from '../../lumber/sizes';
 import { MM_PER_INCH } from '../../units/conversion';
@@ -72,8 +79,7 @@ export function addBoard(
   const board = getBounds(ring);
   let pieces: Rings = [ring];
   for (const notch of notches) {
-    const { minX, minY, maxX, maxY } = notch.bounds;
-    if (minX < board.maxX && maxX > board.minX && minY < board.maxY && maxY > board.minY) {
+    if (areBoundsOverlapping(notch.bounds, board)) {
       pieces = pieces.flatMap((piece) => cutNotch(piece, board, notch));
     }
   }
@@ -84,7 +90,8 @@ export function addBoard(
       getBoardStock(decking, type, maxY - minY),
       createLevelSolid(
         axes,
-        piece,
+        // A cut through a corner finds that corner twice.
+        removeRepeatedPoints(piece, CONTACT_TOLERANCE_MM),
         layer.frame.layout.joistTopMm,
         BOARD_THICKNESS_MM[decking.boardThickness],
       ),

@@ -1,4 +1,6 @@
 import { createTestProject, editTestProject } from '../../../../test/support/createTestProject';
+import { parsePoints } from '../../../../test/support/feet';
+import { findButtJoints } from '../../../../test/support/surfaceInvariants';
 import {
   buildEditedModel,
   convertToInches,
@@ -7,7 +9,6 @@ import {
   getMembers,
   parseMm,
 } from '../../../../test/support/surfaceQueries';
-import { findButtJoints } from '../../../../test/support/surfaceInvariants';
 import { updateDecking } from '../../project/edits/deckingEdits';
 import { setShapeDimension } from '../../project/edits/shapeEdits';
 import type { Decking } from '../../project/sectionSchema';
@@ -153,4 +154,9 @@ describe('decking_span', () => {
   test('boards on only two joists have the single-span limit', () => {
     expect(findCheck(buildRectangle(`8'`, '16"'), 'decking_span')?.status).toBe('fail');
   });
+});
+
+test('boards that also bear on the rims of a two-joist triangle are not single-span', () => {
+  const model = buildEditedModel({ outlineFt: parsePoints('0,0 4,0 2,2') });
+  expect(findCheck(model, 'decking_span')?.status).toBe('pass');
 });

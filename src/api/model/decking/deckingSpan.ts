@@ -1,6 +1,7 @@
-import { getAllowableDeckingSpanMm, type DeckingSpanQuery } from '../../irc/deckingSpans';
 import { getSignedDistance } from '../../geometry/segment';
+import { getAllowableDeckingSpanMm, type DeckingSpanQuery } from '../../irc/deckingSpans';
 import type { Decking } from '../../project/sectionSchema';
+import { isAtMost } from '../../units/tolerance';
 import { getJoistSpacingMm, type JoistLayer } from '../blocking/fitBlock';
 import { checkLimit, type Finding } from '../checks/finding';
 import type { UnmarkedMember } from '../member';
@@ -17,14 +18,20 @@ export function getDeckingSpanMm(
   });
 }
 
-/** R507.7. The single-span limit applies to a deck so narrow that it has only two joists. */
+/** R507.7. The single-span limit applies to a deck so narrow that its two side joists carry every board. */
 export function checkDeckingSpan(
   { section, frame }: JoistLayer,
   boards: readonly UnmarkedMember[],
 ): Finding {
   const joistLines = frame.layout.zones.flatMap((zone) => zone.joistLines);
-  const isSingleSpan = joistLines.length === 2;
   const spacingMm = getJoistSpacingMm(section);
+  const isSingleSpan =
+    joistLines.length === 2 &&
+    joistLines.every((line) =>
+      section.outline.every((vertex) =>
+        isAtMost(Math.abs(getSignedDistance(vertex, line)), spacingMm),
+      ),
+    );
   const actualMm = isSingleSpan
     ? Math.min(spacingMm, Math.abs(getSignedDistance(joistLines[0].start, joistLines[1])))
     : spacingMm;

@@ -10,9 +10,9 @@ import {
   fitBlock,
   getJoistSpacingMm,
   getMaxBlockLengthMm,
-  MIN_BLOCK_LENGTH_MM,
   type JoistLayer,
 } from '../blocking/fitBlock';
+import { MIN_BLOCK_LENGTH_MM } from '../member';
 import { isAlongRows, type Field } from './field';
 
 /** Blocking that carries only deck boards. */
@@ -72,13 +72,13 @@ function addNailer(layer: JoistLayer, axes: LocalAxes, gap: Gap): void {
 
 function addNailers(layer: JoistLayer, axes: LocalAxes, range: Range): void {
   const maxLengthMm = getMaxBlockLengthMm(layer.section) - 2 * LUMBER_THICKNESS_MM;
-  for (const gap of findUnsupportedRanges(layer, axes, range, END_BEARING_MM)) {
-    if (gap.max - gap.min > maxLengthMm) {
-      addLadderBlocks(layer, axes, gap, END_BEARING_MM, getJoistSpacingMm(layer.section));
-    }
-  }
-  for (const gap of findUnsupportedRanges(layer, axes, range, END_BEARING_MM))
-    addNailer(layer, axes, gap);
+  const gaps = findUnsupportedRanges(layer, axes, range, END_BEARING_MM);
+  const longGaps = gaps.filter(({ min, max }) => max - min > maxLengthMm);
+  for (const gap of longGaps)
+    addLadderBlocks(layer, axes, gap, END_BEARING_MM, getJoistSpacingMm(layer.section));
+  const remainingGaps =
+    longGaps.length > 0 ? findUnsupportedRanges(layer, axes, range, END_BEARING_MM) : gaps;
+  for (const gap of remainingGaps) addNailer(layer, axes, gap);
 }
 
 /** Adds blocking wherever rows end over a joist bay: at a border, or where two zones meet. */

@@ -73,6 +73,7 @@ export function splitAtJoints(
   jointXs: readonly number[],
   xPerY = 0,
 ): Rings {
+  if (jointXs.length === 0) return [ring];
   const cutNormal = { x: 1 / Math.hypot(1, xPerY), y: -xPerY / Math.hypot(1, xPerY) };
   const backward = { x: -cutNormal.x, y: -cutNormal.y };
   const pieces: (readonly Point[])[] = [];

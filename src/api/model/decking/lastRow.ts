@@ -2,7 +2,7 @@ import { CONTACT_TOLERANCE_MM } from '../../geometry/halfPlane';
 import { getRingSegments } from '../../geometry/polygon';
 import { getSegmentLength } from '../../geometry/segment';
 import type { Decking, Section } from '../../project/sectionSchema';
-import { MM_PER_INCH } from '../../units/conversion';
+import { MM_PER_SIXTEENTH } from '../../units/conversion';
 import { divideRoundingUp, isAtLeast } from '../../units/tolerance';
 import type { FrameLayout } from '../framing/frame';
 import { MIN_RIP_WIDTH_MM } from './boardStock';
@@ -12,7 +12,6 @@ import { getField, isAlongRows, type Field } from './field';
 /** In sixteenths of an inch: the gaps that builders use, then those that still work. */
 const USUAL_GAPS = [2, 3, 4];
 const UNUSUAL_GAPS = [5, 1, 6];
-const SIXTEENTH_MM = MM_PER_INCH / 16;
 
 export function getRowCount({ widthMm }: Field, { boardWidthMm, gapMm }: Decking): number {
   return divideRoundingUp(widthMm - CONTACT_TOLERANCE_MM, boardWidthMm + gapMm);
@@ -34,12 +33,13 @@ export function getLastRowWidthMm(field: Field, { boardWidthMm, gapMm }: Decking
 
 /** The gap nearest the section's own that leaves no narrow last row; null when none does. */
 export function proposeBoardGapMm(section: Section, { zones }: FrameLayout): number | null {
-  const getChangeMm = (gap: number): number => Math.abs(gap * SIXTEENTH_MM - section.decking.gapMm);
+  const getChangeMm = (gap: number): number =>
+    Math.abs(gap * MM_PER_SIXTEENTH - section.decking.gapMm);
   const usualGaps = [...USUAL_GAPS].sort(
     (first, second) => getChangeMm(first) - getChangeMm(second),
   );
   const proposedGapMm = [...usualGaps, ...UNUSUAL_GAPS]
-    .map((gap) => gap * SIXTEENTH_MM)
+    .map((gap) => gap * MM_PER_SIXTEENTH)
     .find((gapMm) => {
       const changed = { ...section, decking: { ...section.decking, gapMm } };
       const border = getBorderStrips(changed);

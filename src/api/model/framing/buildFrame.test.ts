@@ -1,11 +1,11 @@
 import { createTestProject, editTestProject } from '../../../../test/support/createTestProject';
+import { formatRingFt, parsePoints } from '../../../../test/support/feet';
+import { FRAME_INVARIANTS } from '../../../../test/support/frameInvariants';
+import { findCollisions } from '../../../../test/support/surfaceCollisions';
+import { buildEditedModel, convertToInches } from '../../../../test/support/surfaceQueries';
+import { getBounds } from '../../geometry/polygon';
+import { updateStructure } from '../../project/edits/sectionEdits';
 import { buildFrame } from './buildFrame';
-
-const INCH = 25.4;
-
-function convertToInches(lengthMm) {
-  return Math.round((lengthMm / INCH) * 1000) / 1000;
-}
 
 function buildTestFrame(options, edit = () => {}) {
   const project = editTestProject(createTestProject(options), edit);
@@ -177,4 +177,60 @@ test('a symmetric flush frame needs as many left as right skewed hangers', () =>
     (style) => connections.find((connection) => connection.style === style).count,
   );
   expect(counts).toEqual([6, 6]);
+});
+
+test('footings are numbered from the house outward, then left to right', () => {
+  const { footings } = buildTestFrame({ presetId: 'dining_l' });
+  expect(formatRingFt(footings.map(({ centerMm }) => centerMm))).toBe(
+    '1,8.5 7,8.5 13,8.5 19,8.5 1.5,15 10.5,15',
+  );
+});
+
+test('at a wrapped house corner, the joist at the end of the ledger hangs wholly on it', () => {
+  const joists = listMembers(buildTestFrame({ shapeType: 'wrap_around' }), 'joist');
+  const xsIn = joists
+    .filter(({ startMm }) => startMm.y > 0)
+    .map(({ startMm }) => convertToInches(startMm.x));
+  expect(xsIn.filter((xIn) => Math.abs(xIn - 192) < 4)).toEqual([191.25]);
+});
+
+test('a knee brace starts at the face of an oblong post', () => {
+  const frame = buildTestFrame({ heightIn: 60 }, updateStructure('section-1', { postSize: '4x6' }));
+  expect(listMembers(frame, 'brace').map(({ startMm }) => convertToInches(startMm.x))).toEqual([
+    13.75, 178.25,
+  ]);
+});
+
+test('the outer ply of a steep beam is tapered to stay inside the outline', () => {
+  const frame = buildTestFrame(
+    { outlineFt: parsePoints('0,0 16,0 16,12 2,12 0,5') },
+    updateStructure('section-1', { beamPlyCount: 3 }),
+  );
+  const corners = listMembers(frame, 'beam').flatMap(({ profile }) => profile.pointsMm);
+  expect(convertToInches(getBounds(corners).minX)).toBe(0);
+});
+
+test('flush beams run to the tip of an acute corner', () => {
+  const frame = buildTestFrame({ outlineFt: parsePoints('0,0 6,0 3,11'), heightIn: 16 });
+  const corners = listMembers(frame, 'beam').flatMap(({ profile }) => profile.pointsMm);
+  expect(convertToInches(getBounds(corners).maxY)).toBe(132);
+});
+
+test('a side joist reaches the end of a nearly parallel flush beam', () => {
+  const outlineFt = parsePoints(
+    '129,18 52,37 2,39 -60,50 -109,45 -82,-4 -50,-32 -29,-80 64,-53 121,-20',
+  ).map(([xIn, yIn]) => [xIn / 12, yIn / 12]);
+  const project = createTestProject({ outlineFt, houseEdgeIndexes: [], heightIn: 16 });
+  const [section] = project.sections;
+  expect(
+    FRAME_INVARIANTS['every joist has two bearings'](buildFrame(section, project), section),
+  ).toEqual([]);
+});
+
+test('a joist near a bend is cut to the flush beam that it reaches first', () => {
+  const model = buildEditedModel(
+    { presetId: 'gazebo_floor', boardAngleDeg: 90, joistSpacingIn: 12 },
+    updateStructure('section-1', { beamPlyCount: 3 }),
+  );
+  expect(findCollisions(model.members, ({ type }) => type === 'joist')).toEqual([]);
 });

@@ -1,3 +1,12 @@
+import fc from 'fast-check';
+
+import {
+  createTestProject,
+  type TestProjectOptions,
+} from '../../../../test/support/createTestProject';
+import { parsePoints } from '../../../../test/support/feet';
+import { outlineArbitrary } from '../../../../test/support/outlineArbitrary';
+import { isSphereEnclosed } from '../../../../test/support/surfaceInvariants';
 import {
   buildEditedModel,
   convertToInches,
@@ -13,6 +22,7 @@ import { setGuardMode, updateGuard } from '../../project/edits/guardEdits';
 import { setElevation, updateStructure } from '../../project/edits/sectionEdits';
 import { setShapeDimension } from '../../project/edits/shapeEdits';
 import { formatShortLength } from '../../units/formatLength';
+import { buildDeckModel } from '../buildDeckModel';
 import type { DeckModel } from '../deckModel';
 import { layOutBalusters } from './balusterLayout';
 import { checkBalusterGap } from './guardChecks';
@@ -198,4 +208,29 @@ describe('posts and caps', () => {
       expect(findCheck(model, 'guard_rim_depth')?.status).toBe(expectedStatus);
     },
   );
+});
+
+describe('a 4 in sphere cannot leave the deck', () => {
+  function isEnclosed(options: TestProjectOptions) {
+    const project = createTestProject(options);
+    return isSphereEnclosed(project.sections[0], buildDeckModel(project));
+  }
+
+  test('beside a post that is turned to another edge', () => {
+    expect(isEnclosed({ outlineFt: parsePoints('0,0 16,0 16,11 4,11 0,9') })).toBe(true);
+  });
+
+  test('where a run ends at an angled house wall', () => {
+    expect(
+      isEnclosed({
+        outlineFt: parsePoints('0,0 13.25,0 13.25,5 8.25,10 0,10'),
+        houseEdgeIndexes: [0, 1, 2],
+      }),
+    ).toBe(true);
+  });
+
+  test('on random outlines', () => {
+    const outlines = fc.sample(outlineArbitrary, { seed: 312, numRuns: 30 });
+    expect(outlines.filter((options) => !isEnclosed(options))).toEqual([]);
+  });
 });

@@ -1,12 +1,18 @@
 import { findMinBy } from '../../collections';
 import { CONTACT_TOLERANCE_MM } from '../../geometry/halfPlane';
-import { getLocalPoint, getPlanPoint } from '../../geometry/localAxes';
+import {
+  createLocalAxes,
+  getLocalPoint,
+  getPlanPoint,
+  getPlanRectangle,
+} from '../../geometry/localAxes';
 import { getTurnAngle } from '../../geometry/miteredStrip';
 import type { OutlineEdge } from '../../geometry/outline';
-import { getDistance, type Point } from '../../geometry/point';
-import type { Bounds } from '../../geometry/polygon';
-import { intersectLines, type Segment } from '../../geometry/segment';
+import { getDistance, movePoint, type Point } from '../../geometry/point';
+import { getDistanceBetweenRings, isPointInRegion, type Bounds } from '../../geometry/polygon';
+import { getDistanceToSegment, intersectLines, type Segment } from '../../geometry/segment';
 import { GUARD_SPHERE_MM } from '../../irc/guardLimits';
+import type { Section } from '../../project/sectionSchema';
 import { MM_PER_INCH } from '../../units/conversion';
 import type { Range } from '../../units/range';
 import { isLessThan } from '../../units/tolerance';
@@ -15,7 +21,7 @@ import { BALUSTER_WIDTH_MM, CAP_WIDTH_MM, POST_WIDTH_MM } from './guardDimension
 import type { GuardedEdge } from './guardedEdges';
 import { createPostLines, findFreeX, findIntermediatePosts, type PostLine } from './postLine';
 
-/** What rails end on: a post, or a baluster that closes a run whose end post a joist displaced. */
+/** What rails end on: a post, or a baluster that closes the end of a run. */
 export interface Upright {
   type: 'guard_post' | 'baluster';
   line: PostLine;
@@ -39,6 +45,10 @@ const MAX_RAIL_ECCENTRICITY_MM = 1.25 * MM_PER_INCH;
 const MIN_POST_DISTANCE_MM = POST_WIDTH_MM * Math.SQRT2;
 /** At a slight bend, post lines that meet farther away than this are treated as parallel. */
 const MAX_CORNER_DISTANCE_MM = 12 * MM_PER_INCH;
+const MIN_INSIDE_CORNER_ANGLE = Math.PI / 6;
+
+/** From the edge to the center of a run's last baluster, with room for the others outside the rails. */
+const END_BALUSTER_INSET_MM = 1.5 * BALUSTER_WIDTH_MM;
 
 function createUpright(line: PostLine, x: number, type: Upright['type'] = 'guard_post'): Upright {
   const halfMm = (type === 'guard_post' ? POST_WIDTH_MM : BALUSTER_WIDTH_MM) / 2;
@@ -54,19 +64,30 @@ function getLineSegment({ axes }: PostLine): Segment {
 /** One post for two runs, flat against whichever edge lets it stand nearer to the corner. */
 function createCornerPost(first: PostLine, second: PostLine): Upright {
   const intersection = intersectLines(getLineSegment(first), getLineSegment(second));
-  const isSharp = Math.abs(getTurnAngle(first.axes.xAxis, second.axes.xAxis)) > Math.PI / 2;
+  const turnAngle = getTurnAngle(first.axes.xAxis, second.axes.xAxis);
+  const isSharp = Math.abs(turnAngle) > Math.PI / 2;
   const corner =
     intersection &&
     (isSharp || getDistance(intersection, second.axes.origin) < MAX_CORNER_DISTANCE_MM)
       ? intersection
       : second.axes.origin;
   const getCornerX = (line: PostLine): number => getLocalPoint(line.axes, corner).x;
-  const candidates = [first, second].flatMap((line) => {
-    const x = findFreeX(line, getCornerX(line));
-    return x === undefined ? [] : [createUpright(line, x)];
-  });
+  const findPost = (isLimited: boolean): Upright | undefined => {
+    const candidates = [first, second].flatMap((line) => {
+      const cornerX = getCornerX(line);
+      const limits =
+        line === first
+          ? { min: cornerX - MAX_RAIL_ECCENTRICITY_MM, max: Infinity }
+          : { min: -Infinity, max: cornerX + MAX_RAIL_ECCENTRICITY_MM };
+      const x = findFreeX(line, cornerX, isLimited ? limits : undefined);
+      return x === undefined ? [] : [createUpright(line, x)];
+    });
+    return findMinBy(candidates, ({ center }) => Math.round(getDistance(center, corner)));
+  };
+  // Short of an inside corner, the post would take the other run's rails outside the deck.
   const post =
-    findMinBy(candidates, ({ center }) => Math.round(getDistance(center, corner))) ??
+    findPost(turnAngle < -MIN_INSIDE_CORNER_ANGLE) ??
+    findPost(false) ??
     createUpright(second, getCornerX(second));
   const isOnCorner = getDistance(post.center, corner) <= MAX_RAIL_ECCENTRICITY_MM;
   return isOnCorner ? { ...post, railPoint: corner } : post;
@@ -90,15 +111,42 @@ function createEndPost(line: PostLine, endX: number, inward: 1 | -1): Upright {
   );
 }
 
+export function getUprightRing({ line, bounds }: Upright): Point[] {
+  return getPlanRectangle(line.axes, bounds);
+}
+
+/** What a run that ends at `x` must come within a sphere of: the house, the corner, or a stair's guard. */
+function getRunLimit(line: PostLine, x: number, edge: OutlineEdge, neighbor: OutlineEdge): Point[] {
+  const point = movePoint(edge.start, edge.direction, x);
+  if (getDistanceToSegment(point, neighbor) > CONTACT_TOLERANCE_MM)
+    return [point, getPlanPoint(line.axes, x, 0)];
+  return neighbor.isHouseEdge ? [neighbor.start, neighbor.end] : [point];
+}
+
+/**
+ * The baluster that closes a run whose end post leaves a gap to `limit`. It is in line with the
+ * posts, or near the edge where the run must turn out to reach a corner.
+ */
 function createEndBalusters(
+  section: Section,
   line: PostLine,
   post: Upright,
-  endX: number,
-  inward: 1 | -1,
+  x: number,
+  limit: readonly Point[],
 ): Upright[] {
-  const gapMm = inward * (getLocalPoint(line.axes, post.center).x - endX) - POST_WIDTH_MM / 2;
-  if (isLessThan(gapMm, GUARD_SPHERE_MM)) return [];
-  return [createUpright(line, endX + (inward * BALUSTER_WIDTH_MM) / 2, 'baluster')];
+  const closesGap = (upright: Upright): boolean =>
+    isLessThan(getDistanceBetweenRings(getUprightRing(upright), limit), GUARD_SPHERE_MM);
+  if (closesGap(post)) return [];
+
+  const edgeY = END_BALUSTER_INSET_MM - POST_WIDTH_MM / 2 - line.framing.thicknessMm;
+  const edgeLine = {
+    ...line,
+    axes: createLocalAxes(getPlanPoint(line.axes, 0, edgeY), line.axes.xAxis),
+  };
+  return [line, edgeLine]
+    .map((candidate) => createUpright(candidate, x, 'baluster'))
+    .filter((baluster) => closesGap(baluster) && isPointInRegion(baluster.center, section))
+    .slice(0, 1);
 }
 
 function isCornerShared(first: GuardedEdge, second: GuardedEdge): boolean {
@@ -152,11 +200,27 @@ export function layOutUprights(layer: JoistLayer, ring: readonly GuardedEdge[]):
         max: getLocalPoint(line.axes, last.center).x,
       });
       const uprights = [
-        ...(startLine ? [] : createEndBalusters(line, first, startX, 1)),
+        ...(startLine
+          ? []
+          : createEndBalusters(
+              layer.section,
+              line,
+              first,
+              startX + BALUSTER_WIDTH_MM / 2,
+              getRunLimit(line, span.min, edge, ring[previousIndex].edge),
+            )),
         first,
         ...intermediatePosts.map((post) => createUpright(post.line, post.x)),
         ...(last === first ? [] : [last]),
-        ...(endLine ? [] : createEndBalusters(line, last, endX, -1)),
+        ...(endLine
+          ? []
+          : createEndBalusters(
+              layer.section,
+              line,
+              last,
+              endX - BALUSTER_WIDTH_MM / 2,
+              getRunLimit(line, span.max, edge, ring[nextIndex].edge),
+            )),
       ];
       return [{ edge, span, line, uprights }];
     });

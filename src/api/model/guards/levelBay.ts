@@ -1,10 +1,8 @@
-import {
-  createLocalAxes,
-  getLocalRing,
-  getPlanRectangle,
-  type LocalAxes,
-} from '../../geometry/localAxes';
-import { getDirection } from '../../geometry/point';
+import { CONTACT_TOLERANCE_MM } from '../../geometry/halfPlane';
+import { createLocalAxes, getLocalRing, type LocalAxes } from '../../geometry/localAxes';
+import { getDirection, type Point } from '../../geometry/point';
+import { getBounds } from '../../geometry/polygon';
+import type { Segment } from '../../geometry/segment';
 import type { Section } from '../../project/sectionSchema';
 import { MM_PER_INCH } from '../../units/conversion';
 import type { BandCut } from '../blocking/findGaps';
@@ -20,7 +18,7 @@ import {
   RAIL_THICKNESS_MM,
 } from './guardDimensions';
 import type { GuardBay } from './guardRun';
-import type { Upright } from './layOutUprights';
+import { getUprightRing, type Upright } from './layOutUprights';
 
 /** Two consecutive uprights. The x axis runs from one to the other, and the deck is on the +y side. */
 export interface LevelBay {
@@ -41,19 +39,33 @@ export function getLevelBays(uprights: readonly Upright[]): LevelBay[] {
   });
 }
 
-/** The cut that fits a rail to the face of `upright` that looks along `facing` times the x axis. */
-function getRailCut(axes: LocalAxes, upright: Upright, facing: 1 | -1): BandCut {
-  const ring = getLocalRing(axes, getPlanRectangle(upright.line.axes, upright.bounds));
+/** The side of `ring` that the line at `y` crosses, and that looks along `facing` times the x axis. */
+function findFace(ring: readonly Point[], y: number, facing: 1 | -1): Segment {
   const index = ring.findIndex(
     (point, pointIndex) =>
-      facing * point.y <= 0 && facing * ring[(pointIndex + 1) % ring.length].y > 0,
+      facing * (point.y - y) <= 0 && facing * (ring[(pointIndex + 1) % ring.length].y - y) > 0,
   );
-  const start = ring[index];
-  const end = ring[(index + 1) % ring.length];
-  const xPerY = (end.x - start.x) / (end.y - start.y);
+  return { start: ring[index], end: ring[(index + 1) % ring.length] };
+}
+
+function getFaceX({ start, end }: Segment, y: number): number {
+  return start.x + ((y - start.y) * (end.x - start.x)) / (end.y - start.y);
+}
+
+/** The cut that fits a rail to `upright`, and the x at which the opening for balusters ends. */
+function fitToUpright(
+  axes: LocalAxes,
+  upright: Upright,
+  facing: 1 | -1,
+): BandCut & { openingX: number } {
+  const ring = getLocalRing(axes, getUprightRing(upright));
+  const railFace = findFace(ring, 0, facing);
+  // On a post that is turned to another edge, the balusters can meet a different face than the rail.
+  const balusterY = Math.max(-HALF_RAIL_MM, getBounds(ring).minY + CONTACT_TOLERANCE_MM);
   return {
-    atMinY: start.x + (-HALF_RAIL_MM - start.y) * xPerY,
-    atMaxY: start.x + (HALF_RAIL_MM - start.y) * xPerY,
+    atMinY: getFaceX(railFace, -HALF_RAIL_MM),
+    atMaxY: getFaceX(railFace, HALF_RAIL_MM),
+    openingX: getFaceX(findFace(ring, balusterY, facing), balusterY),
   };
 }
 
@@ -63,10 +75,10 @@ export function addLevelBay(
   section: Section,
   { start, end, axes }: LevelBay,
 ): GuardBay | null {
-  const startCut = getRailCut(axes, start, 1);
-  const endCut = getRailCut(axes, end, -1);
-  const openingMm = endCut.atMinY - startCut.atMinY;
-  if (Math.min(openingMm, endCut.atMaxY - startCut.atMaxY) < MIN_BAY_OPENING_MM) return null;
+  const startCut = fitToUpright(axes, start, 1);
+  const endCut = fitToUpright(axes, end, -1);
+  const shortFaceMm = Math.min(endCut.atMinY - startCut.atMinY, endCut.atMaxY - startCut.atMaxY);
+  if (shortFaceMm < MIN_BAY_OPENING_MM) return null;
 
   const heightsMm = {
     min: section.elevationMm + BOTTOM_RAIL_CLEARANCE_MM,
@@ -83,10 +95,10 @@ export function addLevelBay(
     list.addMember(getGuardStock(section, 'rail'), rail);
   }
 
-  const bay = layOutBalusters(openingMm, section.guard.maxBalusterGapMm);
+  const bay = layOutBalusters(endCut.openingX - startCut.openingX, section.guard.maxBalusterGapMm);
   const balusterStock = getGuardStock(section, 'baluster');
   for (const markMm of bay.balusterMarksMm) {
-    const minX = startCut.atMinY + markMm;
+    const minX = startCut.openingX + markMm;
     const bounds = {
       minX,
       minY: -HALF_RAIL_MM - BALUSTER_WIDTH_MM,

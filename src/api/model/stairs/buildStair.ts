@@ -1,26 +1,26 @@
+import { CONTACT_TOLERANCE_MM } from '../../geometry/halfPlane';
 import { getLocalRing, getPlanPoint, getPlanRectangle } from '../../geometry/localAxes';
 import { getBounds } from '../../geometry/polygon';
-import { STAIR_GUARD_SPHERE_MM } from '../../irc/guardLimits';
+import { getDistanceToSegment } from '../../geometry/segment';
 import { getLongestStockMm } from '../../lumber/stockLengths';
 import type { Project } from '../../project/projectSchema';
-import { MM_PER_INCH } from '../../units/conversion';
 import type { Assembly } from '../assembly';
 import type { JoistLayer } from '../blocking/fitBlock';
 import { assignFindings } from '../checks/finding';
 import type { Connection } from '../connection';
 import { SCREWS_PER_BEARING } from '../decking/boardStock';
-import { checkBalusterGap } from '../guards/guardChecks';
-import type { UnmarkedMember } from '../member';
+import type { SectionGuards } from '../guards/buildGuards';
+import type { GuardRun } from '../guards/guardRun';
 import { createMemberList, getMemberIds } from '../memberList';
 import type { Flight, SideName } from './flight';
-import { isHouseBeside } from './flightSides';
 import { addHandrail } from './handrail';
-import { checkPlacement, getLandingEndX, type StairSurroundings } from './placementChecks';
-import { checkFlight } from './stairChecks';
+import { getLandingPad } from './landing';
+import { checkPlacement, type StairSurroundings } from './placementChecks';
+import { checkFlight, checkStairGuards } from './stairChecks';
 import { addStairGuard } from './stairGuards';
-import type { LandingPad, StairLayout } from './stairLayout';
+import type { StairLayout } from './stairLayout';
 import { addSteps, getStepMarks } from './steps';
-import { addStringers, getHeelX } from './stringers';
+import { addStringers } from './stringers';
 import { addSupports } from './supports';
 
 export interface StairAssembly extends Assembly {
@@ -30,26 +30,16 @@ export interface StairAssembly extends Assembly {
 /** The section that a stair hangs from. */
 export interface StairAttachment {
   layer: JoistLayer;
-  guardUprights: readonly UnmarkedMember[];
+  guards: SectionGuards;
 }
 
-const PAD_LENGTH_MM = 48 * MM_PER_INCH;
-const PAD_MARGIN_MM = 6 * MM_PER_INCH;
-const PAD_THICKNESS_MM = 4 * MM_PER_INCH;
-
-/** Reaches from under the stringers' feet to the far side of the landing. */
-function getLandingPad(flight: Flight, { houseFootprints }: StairSurroundings): LandingPad {
-  const getMarginMm = (side: SideName): number =>
-    isHouseBeside(flight, side, PAD_MARGIN_MM, houseFootprints) ? 0 : PAD_MARGIN_MM;
-  const landingEndX = getLandingEndX(flight);
-  const minX = Math.max(0, Math.min(landingEndX - PAD_LENGTH_MM, getHeelX(flight)));
-  const outline = getPlanRectangle(flight.axes, {
-    minX,
-    minY: -getMarginMm('start'),
-    maxX: Math.max(landingEndX, minX + PAD_LENGTH_MM),
-    maxY: flight.stair.widthMm + getMarginMm('end'),
-  });
-  return { outline, topMm: flight.bottomMm, thicknessMm: PAD_THICKNESS_MM };
+function meetsDeckGuard(
+  { axes, stair }: Flight,
+  side: SideName,
+  runs: readonly GuardRun[],
+): boolean {
+  const top = getPlanPoint(axes, 0, side === 'start' ? 0 : stair.widthMm);
+  return runs.some((run) => getDistanceToSegment(top, run) < CONTACT_TOLERANCE_MM);
 }
 
 function getStairLayout(
@@ -85,7 +75,7 @@ function getStairLayout(
 export function buildStair(
   project: Project,
   flight: Flight,
-  { layer, guardUprights }: StairAttachment,
+  { layer, guards: deckGuards }: StairAttachment,
   surroundings: StairSurroundings,
 ): StairAssembly {
   const { axes, section, sides, stair } = flight;
@@ -110,15 +100,21 @@ export function buildStair(
     project.priceList.stockLengthsFt,
     section.structure.species,
   );
-  const deckUprights = guardUprights.map(({ profile }) =>
-    getBounds(getLocalRing(axes, profile.pointsMm)),
-  );
+  const deckUprights = deckGuards.uprights.map(({ profile }) => {
+    const ring = getLocalRing(axes, profile.pointsMm);
+    return { ...getBounds(ring), ring };
+  });
   const guards = sides
     .filter((side) => side.hasGuard)
-    .map(({ name }) => ({
-      side: name,
-      bays: addStairGuard(list, flight, name, deckUprights, longestStockMm),
-    }));
+    .map(({ name }) =>
+      addStairGuard(
+        list,
+        flight,
+        name,
+        meetsDeckGuard(flight, name, deckGuards.runs) ? deckUprights : [],
+        longestStockMm,
+      ),
+    );
   for (const side of sides.filter(({ hasHandrail }) => hasHandrail)) {
     connections.push({
       kind: 'handrail_bracket',
@@ -133,13 +129,14 @@ export function buildStair(
       ...getMemberIds(members, 'stringer'),
       ...getMemberIds(members, 'tread'),
     ]),
-    ...checkBalusterGap(
-      guards.flatMap(({ bays }) => bays),
-      STAIR_GUARD_SPHERE_MM,
-      members,
-    ),
+    ...checkStairGuards(guards, members),
   ];
-  const landingPad = flight.landingSection ? null : getLandingPad(flight, surroundings);
-  const layout = getStairLayout(flight, { stringer, guards, footings, landingPad });
+  const landingPad = getLandingPad(flight, surroundings.houseFootprints);
+  const layout = getStairLayout(flight, {
+    stringer,
+    guards: guards.map(({ side, bays }) => ({ side, bays })),
+    footings,
+    landingPad,
+  });
   return { members, connections, checks: assignFindings(findings, owner), layout };
 }

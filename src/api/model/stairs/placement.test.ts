@@ -2,6 +2,7 @@ import {
   createTestProject,
   type TestProjectOptions,
 } from '../../../../test/support/createTestProject';
+import { parsePoints } from '../../../../test/support/feet';
 import {
   buildEditedModel,
   convertToInches,
@@ -10,7 +11,7 @@ import {
 } from '../../../../test/support/surfaceQueries';
 import { reverseRing, validateOutline } from '../../geometry/validateOutline';
 import type { ProjectEdit } from '../../project/applyEdit';
-import { setElevation } from '../../project/edits/sectionEdits';
+import { setElevation, updateStructure } from '../../project/edits/sectionEdits';
 import { addStair, removeStair, updateStair } from '../../project/edits/stairEdits';
 import { createRing, type Corner } from '../../project/shapes/ring';
 import { addPositionedStair, repositionStair } from './positionStair';
@@ -186,4 +187,34 @@ describe('automatic position', () => {
     const [stair] = buildEditedModel({ stairEdgeIndex: 0 }, edit).stairs;
     expect([stair.edgeId, convertToInches(stair.offsetMm)]).toEqual(['left', 54]);
   });
+});
+
+describe('a pier under a flush edge beam', () => {
+  const LOW_DECK = { presetId: 'backyard', heightIn: 14 } as const;
+
+  test('warns when it stands under the steps', () => {
+    expect(listSurfaceProblems(buildEditedModel(LOW_DECK))).toEqual(['warn stair_clearance.pier']);
+  });
+
+  test('is avoided by a new stair', () => {
+    const options = { heightIn: 14 };
+    const edit = addPositionedStair(createTestProject(options), 'section-1', 'front');
+    expect(convertToInches(buildEditedModel(options, edit).stairs[0].offsetMm)).toBe(48);
+  });
+
+  test('is no obstacle to a flight that passes high above it', () => {
+    const model = buildEditedModel(
+      { ...LOW_DECK, heightIn: 60 },
+      updateStructure('section-1', { beamStyle: 'flush' }),
+    );
+    expect(listSurfaceProblems(model)).toEqual([]);
+  });
+});
+
+test('a stair at a sharp tip fails when its guard cannot meet the deck’s', () => {
+  const model = buildEditedModel(
+    { outlineFt: parsePoints('0,0 6,0 3,14') },
+    addStair('section-1', { edgeId: 'edge-3', offsetMm: 0, widthMm: parseMm('72') }),
+  );
+  expect(listSurfaceProblems(model)).toContain('fail guard_opening.at_stair');
 });

@@ -1,25 +1,34 @@
-// The checks of where a stair stands. They need no frame, so they can also choose its position.
+// The checks of where a stair stands. They need none of its pieces, so they can also choose its position.
 import { sumBy } from '../../collections';
 import { getAreaInConvexRingMm2, overlapsConvexRing } from '../../geometry/halfPlane';
-import { createLocalAxes, getLocalRing, getPlanRectangle } from '../../geometry/localAxes';
+import {
+  createLocalAxes,
+  getLocalPoint,
+  getLocalRing,
+  getPlanRectangle,
+} from '../../geometry/localAxes';
 import { getRegionEdges } from '../../geometry/outline';
 import type { Point } from '../../geometry/point';
-import { getBounds, getRings, getSignedArea } from '../../geometry/polygon';
+import { getBounds, getDistanceToRing, getRings, getSignedArea } from '../../geometry/polygon';
 import { MIN_LANDING_DEPTH_MM } from '../../irc/stairLimits';
 import { LUMBER_THICKNESS_MM } from '../../lumber/sizes';
 import type { Section } from '../../project/sectionSchema';
-import { isGreaterThan, isSameLength } from '../../units/tolerance';
+import { isGreaterThan, isLessThan, isSameLength } from '../../units/tolerance';
 import { createFinding, type Finding } from '../checks/finding';
+import { PIER_DIAMETER_MM, POST_BOTTOM_MM, type Footing } from '../footing';
 import type { StairOpening } from '../guards/buildGuards';
 import { CAP_WIDTH_MM, POST_WIDTH_MM } from '../guards/guardDimensions';
 import { planGuardedEdge } from '../guards/guardedEdges';
 import type { Flight, SideName } from './flight';
+import { getLandingEndX, getLandingPad } from './landing';
+import { getStringerUndersideMm } from './stringers';
 
 /** Everything that a flight can run into. */
 export interface StairSurroundings {
   sections: readonly Section[];
   flights: readonly Flight[];
   houseFootprints: readonly Point[][];
+  footings: readonly Footing[];
 }
 
 /** Areas of angled shapes that should be equal differ by far less than this. */
@@ -27,12 +36,12 @@ const AREA_TOLERANCE_MM2 = 100;
 const GUARD_INSET_MM = LUMBER_THICKNESS_MM + POST_WIDTH_MM;
 
 /** The flight with its nosing, and with `guardWidthMm` more on each side that has posts. */
-function getOccupiedRing(flight: Flight, guardWidthMm: number): Point[] {
+function getOccupiedRing(flight: Flight, guardWidthMm: number, minX = 0): Point[] {
   const { axes, runMm, sides, stair, treadBoards } = flight;
   const getMarginMm = (name: SideName): number =>
     sides.some((side) => side.name === name && side.hasPosts) ? guardWidthMm : 0;
   return getPlanRectangle(axes, {
-    minX: 0,
+    minX,
     minY: -getMarginMm('start'),
     maxX: runMm + treadBoards.nosingMm,
     maxY: stair.widthMm + getMarginMm('end'),
@@ -59,11 +68,6 @@ export function getStairOpenings(flights: readonly Flight[], section: Section): 
     const sideDropMm = Math.max(0, ...sides.map(({ dropMm }) => dropMm ?? 0));
     return [{ edgeId: stair.edgeId, min: offsetMm, max: offsetMm + stair.widthMm, sideDropMm }];
   });
-}
-
-/** The far side of the landing, in the flight's axes. */
-export function getLandingEndX({ runMm, treadBoards }: Flight): number {
-  return runMm + treadBoards.nosingMm + MIN_LANDING_DEPTH_MM;
 }
 
 /** The strips of the landing section that its own guards stand on. */
@@ -136,16 +140,50 @@ function checkLanding(
     : createFinding('stair_landing', 'pass', 'clear', details);
 }
 
+/** The pier of a beam at the edge is wider than its post, so it stands out past the rim. */
+function intersectsPier(flight: Flight, { footings, houseFootprints }: StairSurroundings): boolean {
+  const radiusMm = PIER_DIAMETER_MM / 2;
+  const flightRing = getOccupiedRing(flight, POST_WIDTH_MM, -LUMBER_THICKNESS_MM);
+  const pad = getLandingPad(flight, houseFootprints);
+  return footings.some(({ centerMm, pierTopMm }) => {
+    const frontX = getLocalPoint(flight.axes, centerMm).x + radiusMm;
+    if (frontX < -LUMBER_THICKNESS_MM) return false;
+    // The header, just inside the edge, can reach as low as the foot of a post.
+    const lumberBottomMm = Math.max(
+      flight.bottomMm,
+      Math.min(POST_BOTTOM_MM, getStringerUndersideMm(flight, frontX)),
+    );
+    const isInLumber =
+      flight.riserCount > 1 &&
+      isGreaterThan(pierTopMm, lumberBottomMm) &&
+      isLessThan(getDistanceToRing(centerMm, flightRing), radiusMm);
+    const isInPad =
+      pad !== null &&
+      isGreaterThan(pierTopMm, pad.topMm - pad.thicknessMm) &&
+      isLessThan(getDistanceToRing(centerMm, pad.outline), radiusMm);
+    return isInLumber || isInPad;
+  });
+}
+
+function checkClearance(
+  flight: Flight,
+  surroundings: StairSurroundings,
+  memberIds: string[],
+): Finding {
+  const obstacle = findObstacle(flight, getOccupiedRing(flight, POST_WIDTH_MM), surroundings);
+  if (obstacle) return createFinding('stair_clearance', 'fail', obstacle, { memberIds });
+  return intersectsPier(flight, surroundings)
+    ? createFinding('stair_clearance', 'warn', 'pier', { memberIds })
+    : createFinding('stair_clearance', 'pass', 'clear');
+}
+
 export function checkPlacement(
   flight: Flight,
   surroundings: StairSurroundings,
   memberIds: string[] = [],
 ): Finding[] {
-  const obstacle = findObstacle(flight, getOccupiedRing(flight, POST_WIDTH_MM), surroundings);
   return [
-    createFinding('stair_clearance', obstacle ? 'fail' : 'pass', obstacle ?? 'clear', {
-      memberIds,
-    }),
+    checkClearance(flight, surroundings, memberIds),
     checkLanding(flight, surroundings, memberIds),
   ];
 }

@@ -1,14 +1,16 @@
 import type { Bounds } from '../../geometry/polygon';
-import { isGuardRequired } from '../../irc/guardLimits';
-import * as limits from '../../irc/stairLimits';
+import { GUARD_SPHERE_MM, isGuardRequired, STAIR_GUARD_SPHERE_MM } from '../../irc/guardLimits';
 import { MM_PER_INCH } from '../../units/conversion';
-import { isAtMost, isSameLength } from '../../units/tolerance';
+import { isAtMost, isLessThan, isSameLength } from '../../units/tolerance';
 import { checkLimit, createFinding, type Finding } from '../checks/finding';
+import { checkBalusterGap } from '../guards/guardChecks';
 import type { UnmarkedMember } from '../member';
 import { getMemberIds } from '../memberList';
 import type { Flight } from './flight';
 import type { FlightError } from './resolveFlight';
+import type { StairGuard } from './stairGuards';
 import type { StringerLayout } from './stairLayout';
+import * as limits from '../../irc/stairLimits';
 
 /** A post this near behind the top riser narrows the way onto the stair. */
 const OPENING_DEPTH_MM = 12 * MM_PER_INCH;
@@ -124,5 +126,26 @@ export function checkFlight(
       { actualMm: flight.riseMm, allowableMm: limits.MAX_FLIGHT_RISE_MM, bound: 'maximum' },
       { memberIds: stringerIds },
     ),
+  ];
+}
+
+/** Where a stair's guard meets the deck's, the opening is beside the deck, so the deck's sphere applies. */
+export function checkStairGuards(
+  guards: readonly StairGuard[],
+  members: readonly UnmarkedMember[],
+): Finding[] {
+  const topGapMm = Math.max(0, ...guards.map((guard) => guard.topGapMm));
+  if (isLessThan(topGapMm, GUARD_SPHERE_MM))
+    return checkBalusterGap(
+      guards.flatMap(({ bays }) => bays),
+      STAIR_GUARD_SPHERE_MM,
+      members,
+    );
+  return [
+    createFinding('guard_opening', 'fail', 'at_stair', {
+      codeSection: 'R312.1.3',
+      comparison: { actualMm: topGapMm, allowableMm: GUARD_SPHERE_MM, bound: 'maximum' },
+      memberIds: getMemberIds(members, 'guard_post'),
+    }),
   ];
 }

@@ -1,6 +1,8 @@
 import { findMinBy } from '../../collections';
 import { CONTACT_TOLERANCE_MM } from '../../geometry/halfPlane';
-import type { Bounds } from '../../geometry/polygon';
+import { getBoundsRing } from '../../geometry/localAxes';
+import type { Point } from '../../geometry/point';
+import { getDistanceBetweenRings, isPointInRegion, type Bounds } from '../../geometry/polygon';
 import {
   GUARD_SPHERE_MM,
   MAX_GUARD_POST_SPACING_MM,
@@ -8,7 +10,7 @@ import {
 } from '../../irc/guardLimits';
 import { MM_PER_INCH } from '../../units/conversion';
 import type { Range } from '../../units/range';
-import { divideRoundingUp, isAtLeast, isAtMost } from '../../units/tolerance';
+import { divideRoundingUp, isAtLeast, isAtMost, isGreaterThan } from '../../units/tolerance';
 import { chooseJoints, type JointRequest } from '../framing/chooseJoints';
 import { layOutBalusters } from '../guards/balusterLayout';
 import {
@@ -28,6 +30,7 @@ import type { MemberList } from '../memberList';
 import { createPlumbSolid, createSlopedSolid } from '../solids';
 import type { Flight, SideName } from './flight';
 import { getSideBounds } from './flightSides';
+import type { StairGuardLayout } from './stairLayout';
 import { getStringerUndersideMm, getToeX } from './stringers';
 
 /** A stair guard is this much lower than the deck's: 34 in beside a 36 in one (R312.1.2). */
@@ -41,11 +44,11 @@ const RAIL_OUTSET_MM = {
 const BALUSTER_OUTSET_MM = { min: RAIL_OUTSET_MM.max, max: RAIL_OUTSET_MM.max + BALUSTER_WIDTH_MM };
 /** Flush with the posts' inner faces, so that it stays out of the clear width. */
 const CAP_OUTSET_MM = { min: 0, max: CAP_WIDTH_MM };
-/** From the deck's post to the sloped cap: the level cap's overhang and a gap that drains. */
-const CAP_SETBACK_MM = (CAP_WIDTH_MM - POST_WIDTH_MM) / 2 + MM_PER_INCH / 4;
+/** From the deck's post to the sloped cap: as far as the level cap overhangs it at any angle. */
+const CAP_SETBACK_MM = (Math.hypot(CAP_WIDTH_MM, POST_WIDTH_MM) - POST_WIDTH_MM) / 2;
 
-/** An upright farther than this from the top of the flight belongs to some other guard. */
-const MAX_DECK_POST_DISTANCE_MM = 13 * MM_PER_INCH;
+/** A wider gap needs a bay of rails, not a stack of balusters. */
+const MAX_FILLED_GAP_MM = 16 * MM_PER_INCH;
 
 /** The height of the line through the nosings at `x`. */
 export function getNosingLineMm({ section, slope, treadBoards }: Flight, x: number): number {
@@ -146,6 +149,16 @@ function addSlopedCaps(
   }
 }
 
+/** The footprint of one of the deck guard's uprights, in the flight's axes. */
+export interface DeckUpright extends Bounds {
+  ring: Point[];
+}
+
+export interface StairGuard extends StairGuardLayout {
+  /** The opening that is left between this guard and the deck's. */
+  topGapMm: number;
+}
+
 function getBoundsGapMm(first: Bounds, second: Bounds): number {
   return Math.hypot(
     Math.max(0, first.minX - second.maxX, second.minX - first.maxX),
@@ -153,21 +166,32 @@ function getBoundsGapMm(first: Bounds, second: Bounds): number {
   );
 }
 
-/** Behind a thick flush beam, balusters on the stair's top post close the gap to the deck's guard. */
-function addFillers(list: MemberList, flight: Flight, side: SideName, deckUpright: Bounds): void {
+/**
+ * Behind a thick flush beam, balusters on the stair's top post close the gap to the deck's guard.
+ * Returns the gap that is left.
+ */
+function addFillers(
+  list: MemberList,
+  flight: Flight,
+  side: SideName,
+  deckUpright: DeckUpright,
+): number {
   const { axes, section } = flight;
   const topMm = Math.min(getRailTopMm(flight, 0), getCapUndersideMm(section));
   const heightsMm = { min: section.elevationMm, max: topMm };
   const outsetMm = { min: POST_WIDTH_MM - BALUSTER_WIDTH_MM, max: POST_WIDTH_MM };
   let bounds = getSideBounds(flight, side, POST_OUTSET_MM, POST_OUTSET_MM);
-  while (
-    isAtLeast(getBoundsGapMm(bounds, deckUpright), GUARD_SPHERE_MM) &&
-    isAtLeast(bounds.minX - BALUSTER_WIDTH_MM, deckUpright.maxX)
-  ) {
+  const getGapMm = (): number => getDistanceBetweenRings(getBoundsRing(bounds), deckUpright.ring);
+  if (getGapMm() > MAX_FILLED_GAP_MM) return getGapMm();
+  while (isAtLeast(getGapMm(), GUARD_SPHERE_MM) && isGreaterThan(bounds.minX, deckUpright.maxX)) {
     const runMm = { min: bounds.minX - BALUSTER_WIDTH_MM, max: bounds.minX };
-    bounds = getSideBounds(flight, side, runMm, outsetMm);
-    list.addMember(getGuardStock(section, 'baluster'), createPlumbSolid(axes, bounds, heightsMm));
+    const filler = getSideBounds(flight, side, runMm, outsetMm);
+    const solid = createPlumbSolid(axes, filler, heightsMm);
+    if (!isPointInRegion(solid.startMm, section)) break;
+    list.addMember(getGuardStock(section, 'baluster'), solid);
+    bounds = filler;
   }
+  return getGapMm();
 }
 
 /** The post must be in line, take both rails, and have no mitered cap in the sloped cap's way. */
@@ -178,6 +202,7 @@ function canStartFromPost(flight: Flight, side: SideName, deckPost: Bounds): boo
   return (
     Math.abs(deckPost.minY - minY) < CONTACT_TOLERANCE_MM &&
     Math.abs(deckPost.maxY - maxY) < CONTACT_TOLERANCE_MM &&
+    deckPost.maxX > -MAX_FILLED_GAP_MM &&
     cornerDistanceMm > POST_WIDTH_MM + CAP_WIDTH_MM &&
     isAtMost(getRailTopMm(flight, deckPost.maxX), getCapUndersideMm(section)) &&
     isAtLeast(getNosingLineMm(flight, 0) - getBottomRailDropMm(flight), section.elevationMm)
@@ -186,23 +211,20 @@ function canStartFromPost(flight: Flight, side: SideName, deckPost: Bounds): boo
 
 /**
  * Adds the guard of one side. It starts from the deck's own post where that is in line with it and
- * the rails land on it; otherwise it gets a top post of its own. `deckUprights` are the footprints
- * of the deck guard's uprights in the flight's axes.
+ * the rails land on it; otherwise it gets a top post of its own. `deckUprights` is empty when no guard
+ * of the deck ends at this side.
  */
 export function addStairGuard(
   list: MemberList,
   flight: Flight,
   side: SideName,
-  deckUprights: readonly Bounds[],
+  deckUprights: readonly DeckUpright[],
   longestStockMm: number,
-): GuardBay[] {
+): StairGuard {
   const topPost = getSideBounds(flight, side, POST_OUTSET_MM, POST_OUTSET_MM);
-  const nearest = findMinBy(
-    deckUprights.filter((upright) => getBoundsGapMm(topPost, upright) < MAX_DECK_POST_DISTANCE_MM),
-    (upright) => getBoundsGapMm(topPost, upright),
-  );
+  const nearest = findMinBy(deckUprights, (upright) => getBoundsGapMm(topPost, upright));
   const isPostShared = nearest !== undefined && canStartFromPost(flight, side, nearest);
-  if (nearest && !isPostShared) addFillers(list, flight, side, nearest);
+  const topGapMm = nearest && !isPostShared ? addFillers(list, flight, side, nearest) : 0;
 
   const postXs = getPostXs(flight, isPostShared ? nearest.minX : 0, MAX_GUARD_POST_SPACING_MM);
   for (const x of postXs.slice(isPostShared ? 1 : 0)) {
@@ -213,9 +235,10 @@ export function addStairGuard(
     candidatesMm: postXs.slice(1, -1).map((x) => x + POST_WIDTH_MM / 2),
     longestStockMm,
   });
-  return postXs
+  const bays = postXs
     .slice(1)
     .map((max, index) => ({ min: postXs[index] + POST_WIDTH_MM, max }))
     .filter(({ min, max }) => max - min >= MIN_BAY_OPENING_MM)
     .map((runMm) => addSlopedBay(list, flight, side, runMm));
+  return { side, bays, topGapMm };
 }

@@ -8,8 +8,8 @@ import {
   parseMm,
 } from '../../../../test/support/surfaceQueries';
 import { updateDecking } from '../../project/edits/deckingEdits';
-import { setElevation } from '../../project/edits/sectionEdits';
-import { updateStair } from '../../project/edits/stairEdits';
+import { setElevation, updateStructure } from '../../project/edits/sectionEdits';
+import { addStair, updateStair } from '../../project/edits/stairEdits';
 import type { Stair } from '../../project/projectSchema';
 
 function buildStairModel(height: string, changes: Partial<Stair> = {}) {
@@ -199,4 +199,21 @@ test('a header post moves along the header to clear a pier of the deck', () => {
   expect(stairs[0].footings.map(({ centerMm }) => convertToInches(centerMm.x))).toEqual([
     88.25, 63.75,
   ]);
+});
+
+describe('the mid support of a wide flight under snow', () => {
+  const model = buildEditedModel(
+    { heightIn: 115 },
+    updateStructure('section-1', { designLoad: { kind: 'snow', groundSnowLoadPsf: 70 } }),
+    addStair('section-1', { edgeId: 'front', widthMm: parseMm('120') }),
+  );
+  const footings = model.stairs[0].footings.filter(({ centerMm }) => centerMm.y > parseMm('144'));
+
+  test('has posts as close as the beam table requires', () => {
+    expect(footings).toHaveLength(4);
+  });
+
+  test('has footings sized for their load', () => {
+    expect(convertToInches(footings[0].diameterMm)).toBe(16);
+  });
 });

@@ -41,7 +41,15 @@ export function castRay<T extends DirectedSegment>(
   obstacles: readonly T[],
 ): RayHit<T> | null {
   let nearest: RayHit<T> | null = null;
+  const rayOffsetMm = getCrossProduct(direction, origin);
+  const minOffsetMm = rayOffsetMm - POSITION_TOLERANCE_MM;
+  const maxOffsetMm = rayOffsetMm + POSITION_TOLERANCE_MM;
   for (const obstacle of obstacles) {
+    // Most obstacles lie wholly to one side of the ray's line.
+    const startOffsetMm = direction.x * obstacle.start.y - direction.y * obstacle.start.x;
+    const endOffsetMm = direction.x * obstacle.end.y - direction.y * obstacle.end.x;
+    if (startOffsetMm > maxOffsetMm && endOffsetMm > maxOffsetMm) continue;
+    if (startOffsetMm < minOffsetMm && endOffsetMm < minOffsetMm) continue;
     const sine = getCrossProduct(direction, obstacle.direction);
     if (Math.abs(sine) < ANGLE_TOLERANCE_RAD) continue;
     const distanceMm =

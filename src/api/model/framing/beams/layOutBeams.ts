@@ -80,17 +80,20 @@ function findUnbuildableEdges(
   return edges;
 }
 
-/** Where both ends overhang, shortening one lengthens the other's back span, so only one gives way. */
+function isReducedBefore(first: Cantilever, second: Cantilever): boolean {
+  return isSameLength(first.lengthMm, second.lengthMm)
+    ? isLessThan(first.edge.lengthMm, second.edge.lengthMm)
+    : first.lengthMm > second.lengthMm;
+}
+
+/** Where both ends overhang, shortening one lengthens the other's back span, so only one is reduced. */
 function findOverhangingEdges(supported: SupportedJoist, { settings }: ZoneFraming): ZoneEdge[] {
   const cantilevers = getCantilevers(supported).filter(
     (cantilever) => !isCantileverAcceptable(cantilever, settings),
   );
-  const givesWayBefore = (first: Cantilever, second: Cantilever): boolean =>
-    isSameLength(first.lengthMm, second.lengthMm)
-      ? isLessThan(first.edge.lengthMm, second.edge.lengthMm)
-      : first.lengthMm > second.lengthMm;
+  if (cantilevers.length === 0) return [];
   return cantilevers
-    .filter((cantilever) => !cantilevers.some((other) => givesWayBefore(other, cantilever)))
+    .filter((cantilever) => !cantilevers.some((other) => isReducedBefore(other, cantilever)))
     .map(({ edge }) => edge);
 }
 
@@ -127,7 +130,7 @@ export function layOutBeams(framing: ZoneFraming, startingSetbackMm: number): Zo
     const overhangingEdges = isAutomatic
       ? supportedJoists.flatMap((supported) => findOverhangingEdges(supported, framing))
       : [];
-    // If those edges have no setback left, the joist bears on another edge's beam, so all give way.
+    // If those edges have no setback left, the joist bears on another edge's beam, so all are reduced.
     if (
       overhangingEdges.length > 0 &&
       (reduceSetbacks(overhangingEdges) || reduceSetbacks(zone.edges))

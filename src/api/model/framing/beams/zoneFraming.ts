@@ -1,13 +1,10 @@
 import { findMaxBy } from '../../../collections';
-import type { Point } from '../../../geometry/point';
 import { getMidpoint } from '../../../geometry/segment';
 import { LUMBER_THICKNESS_MM } from '../../../lumber/sizes';
 import type { FrameSettings } from '../frameSettings';
 import { findBearings } from '../joists/bearings';
 import type { Joist, JoistLine } from '../joists/joist';
 import { clipColumn, layOutJoists } from '../joists/layOutJoists';
-import { createZone } from '../zones/createZone';
-import type { ZoneRegion } from '../zones/splitIntoZones';
 import type { Zone } from '../zones/zone';
 import { createEdgeBeams } from './edgeBeams';
 import type { ZoneBeam } from './zoneBeam';
@@ -44,12 +41,7 @@ function fitSingleJoist(zone: Zone, perimeterBeams: readonly ZoneBeam[]): Joist[
   return longest ? [longest] : [];
 }
 
-export function createZoneFraming(
-  region: ZoneRegion,
-  joistDirection: Point,
-  settings: FrameSettings,
-): ZoneFraming {
-  const zone = createZone(region, joistDirection, settings);
+export function createZoneFraming(zone: Zone, settings: FrameSettings): ZoneFraming {
   const perimeterBeams = [...createEdgeBeams(zone, new Map(), settings).values()];
   const joists = fitJoists(layOutJoists(zone, settings.joistSpacingMm), perimeterBeams);
   return {

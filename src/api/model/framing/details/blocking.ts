@@ -1,29 +1,22 @@
 import { getDirection, getDistance, type Point } from '../../../geometry/point';
 import { areSegmentBoundsNear, areSegmentsCrossing } from '../../../geometry/segment';
-import { LUMBER_THICKNESS_MM } from '../../../lumber/sizes';
+import { HALF_THICKNESS_MM, LUMBER_THICKNESS_MM } from '../../../lumber/sizes';
 import { MM_PER_FOOT, MM_PER_INCH } from '../../../units/conversion';
 import { isAtLeast, isAtMost, isGreaterThan } from '../../../units/tolerance';
+import { MIN_BLOCK_LENGTH_MM } from '../../member';
 import { POSITION_TOLERANCE_MM, type FrameSettings } from '../frameSettings';
 import { getCantilevers, type Bearing } from '../joists/bearings';
 import { getJoistX, getJoistY } from '../joists/joist';
 import { listJoistBays, type JoistBay } from '../joists/joistBays';
 import type { Zone } from '../zones/zone';
 import type { CutJoist } from './joistPieces';
-import {
-  canCutAlong,
-  cutAlong,
-  getShortFaceMm,
-  HALF_THICKNESS_MM,
-  offsetLine,
-  type Line,
-  type Piece,
-} from './piece';
+import { canCutAlong, cutAlong, getShortFaceMm, offsetLine, type Line, type Piece } from './piece';
 
 /** Where a block meets the left and the right joist. */
 type BlockYs = readonly [number, number];
 
 const MAX_UNBLOCKED_SPAN_MM = 8 * MM_PER_FOOT;
-const MIN_BLOCK_LENGTH_MM = 2 * MM_PER_INCH;
+
 /** A mid-span block stays clear of the beams and hangers at the ends of the neighbor's span. */
 const SPAN_END_MARGIN_MM = 12 * MM_PER_INCH;
 

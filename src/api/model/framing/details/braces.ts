@@ -1,12 +1,14 @@
 import {
   createPoint3,
+  getCrossProduct,
   getDirection,
   getDistance,
+  getDotProduct,
   getNormal,
   movePoint,
   type Point,
 } from '../../../geometry/point';
-import { ACTUAL_SIZES } from '../../../lumber/sizes';
+import { ACTUAL_SIZES, HALF_THICKNESS_MM } from '../../../lumber/sizes';
 import { MM_PER_INCH } from '../../../units/conversion';
 import { isAtLeast, isGreaterThan } from '../../../units/tolerance';
 import { POST_BOTTOM_MM } from '../../footing';
@@ -88,9 +90,26 @@ export function layOutBraces(
   return braces.filter(({ reachMm }) => isAtLeast(reachMm, MIN_BRACE_REACH_MM));
 }
 
+/** The nearest point to the post at which the brace clears it. A post may be oblong, or turned to another beam. */
+function getBraceFoot({ post, direction }: Brace, { structure }: FrameSettings): Point {
+  const { thicknessMm, depthMm } = ACTUAL_SIZES[structure.postSize];
+  const cosine = Math.abs(getDotProduct(post.direction, direction));
+  const sine = Math.abs(getCrossProduct(post.direction, direction));
+  const distanceMm = Math.min(
+    (thicknessMm / 2 + HALF_THICKNESS_MM * sine) / cosine,
+    (depthMm / 2 + HALF_THICKNESS_MM * cosine) / sine,
+    (thicknessMm * cosine + depthMm * sine) / 2,
+  );
+  return movePoint(post.center, direction, distanceMm);
+}
+
 /** The middle of the brace's top cut. */
-export function getBraceTop({ post, direction, reachMm }: Brace, settings: FrameSettings): Point {
-  return movePoint(post.center, direction, settings.postWidthMm / 2 + reachMm - CUT_LENGTH_MM / 2);
+export function getBraceTop(brace: Brace, settings: FrameSettings): Point {
+  return movePoint(
+    getBraceFoot(brace, settings),
+    brace.direction,
+    brace.reachMm - CUT_LENGTH_MM / 2,
+  );
 }
 
 export function createBraceMember(
@@ -98,10 +117,10 @@ export function createBraceMember(
   id: string,
   settings: FrameSettings,
 ): UnmarkedMember {
-  const { post, direction, reachMm, topMm } = brace;
+  const { direction, reachMm, topMm } = brace;
   const { thicknessMm } = ACTUAL_SIZES[BRACE_SIZE];
   const normal = getNormal(direction);
-  const postFace = movePoint(post.center, direction, settings.postWidthMm / 2);
+  const postFace = getBraceFoot(brace, settings);
   const origin = movePoint(postFace, normal, -thicknessMm / 2);
   return {
     id,

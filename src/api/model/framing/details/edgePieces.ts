@@ -1,5 +1,5 @@
-import { ANGLE_TOLERANCE_RAD } from '../../../geometry/angle';
-import { getCrossProduct } from '../../../geometry/point';
+import { areParallel } from '../../../geometry/point';
+import { HALF_THICKNESS_MM } from '../../../lumber/sizes';
 import { MM_PER_INCH } from '../../../units/conversion';
 import { divideRoundingUp, isAtMost } from '../../../units/tolerance';
 import type { ZoneLayout } from '../beams/layOutBeams';
@@ -11,7 +11,6 @@ import {
   cutSquare,
   getDistanceAlong,
   getMiterLine,
-  HALF_THICKNESS_MM,
   offsetLine,
   splitPiece,
   type Line,
@@ -93,10 +92,9 @@ export function cutEdgePieces(
 export function countRimCorners({ edges }: Zone, settings: FrameSettings): number {
   return edges.filter((edge) => {
     const corner = [edge, edges[edge.nextIndex]];
-    const isBend =
-      Math.abs(getCrossProduct(corner[0].direction, corner[1].direction)) > ANGLE_TOLERANCE_RAD;
+
     return (
-      isBend &&
+      !areParallel(corner[0].direction, corner[1].direction) &&
       corner.some((member) => hasRim(member, settings)) &&
       corner.every(({ role }) => role !== 'ledger')
     );

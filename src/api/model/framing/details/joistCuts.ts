@@ -1,17 +1,24 @@
-import { getCrossProduct, subtractPoints, type Point } from '../../../geometry/point';
-import { offsetSegment, type Segment } from '../../../geometry/segment';
-import { LUMBER_THICKNESS_MM } from '../../../lumber/sizes';
+import { getCrossProduct, getNormal, type Point } from '../../../geometry/point';
+import { getDistanceToSegment, offsetSegment, type Segment } from '../../../geometry/segment';
+import { HALF_THICKNESS_MM, LUMBER_THICKNESS_MM } from '../../../lumber/sizes';
 import { clampToRange } from '../../../units/range';
 import type { ZoneBeam } from '../beams/zoneBeam';
-import type { FrameSettings } from '../frameSettings';
-import { getFacing, isConvexCorner, isSteep, type Zone, type ZoneEdge } from '../zones/zone';
+import { POSITION_TOLERANCE_MM, type FrameSettings } from '../frameSettings';
+import {
+  getFacing,
+  isConvexCorner,
+  isSteep,
+  STEEP_EDGE_COSINE,
+  type Zone,
+  type ZoneEdge,
+} from '../zones/zone';
 import {
   canCutAlong,
   combineCuts,
   cutAlong,
   cutSquare,
   getDistanceAlong,
-  HALF_THICKNESS_MM,
+  getOffsetFrom,
   offsetLine,
   type Line,
   type PieceEnd,
@@ -41,8 +48,7 @@ export function cutAtEdge(axis: Line, edge: ZoneEdge, zone: Zone): PieceEnd {
   ].flatMap(([incoming, outgoing]) => {
     const neighbor = incoming === edge ? outgoing : incoming;
     const isNear =
-      Math.abs(getCrossProduct(axis.direction, subtractPoints(incoming.end, axis.start))) <
-      HALF_THICKNESS_MM + LUMBER_THICKNESS_MM;
+      Math.abs(getOffsetFrom(axis, incoming.end)) < HALF_THICKNESS_MM + LUMBER_THICKNESS_MM;
     const isAlike =
       neighbor.role === edge.role && getFacing(neighbor) === getFacing(edge) && !isSteep(neighbor);
     return isNear && isAlike && isConvexCorner(incoming, outgoing) ? [neighbor] : [];
@@ -54,12 +60,46 @@ export function cutAtEdge(axis: Line, edge: ZoneEdge, zone: Zone): PieceEnd {
   return combineCuts(cuts, outwardSign);
 }
 
-/** `outwardSign` is -1 at the start of the piece and 1 at its end. */
+function crossesFace(axis: Line, beam: ZoneBeam, offsetMm: number): boolean {
+  const { start, end } = offsetSegment(beam, offsetMm);
+  return getOffsetFrom(axis, start) * getOffsetFrom(axis, end) <= 0;
+}
+
+function cutToBeam(axis: Line, beam: ZoneBeam, offsetMm: number): PieceEnd {
+  const isGrazing = Math.abs(getCrossProduct(axis.direction, beam.direction)) < STEEP_EDGE_COSINE;
+  if (!isGrazing || crossesFace(axis, beam, offsetMm)) return cutToFace(axis, beam, offsetMm);
+
+  // The joist passes the face of a nearly parallel beam, and meets its end instead.
+  const isAtStart =
+    Math.abs(getOffsetFrom(axis, beam.start)) < Math.abs(getOffsetFrom(axis, beam.end));
+  return cutAlong(axis, {
+    start: isAtStart ? beam.start : beam.end,
+    direction: getNormal(beam.direction),
+  });
+}
+
+/**
+ * Cuts a joist to `beam`, and to any of `nearBeams` that it reaches first. `outwardSign` is -1 at
+ * the start of the piece and 1 at its end.
+ */
 export function cutAtFlushBeam(
   axis: Line,
   beam: ZoneBeam,
+  nearBeams: readonly ZoneBeam[],
   outwardSign: number,
   settings: FrameSettings,
 ): PieceEnd {
-  return cutToFace(axis, beam, (-outwardSign * settings.beamWidthMm) / 2);
+  const offsetMm = (-outwardSign * settings.beamWidthMm) / 2;
+  const isAtJoint = (end: Point, other: ZoneBeam): boolean =>
+    Math.abs(getOffsetFrom(axis, end)) < settings.beamWidthMm &&
+    getDistanceToSegment(end, other) <= POSITION_TOLERANCE_MM;
+  const neighborCuts = nearBeams
+    .filter((other) => crossesFace(axis, other, offsetMm))
+    .filter(
+      (other) =>
+        [beam.start, beam.end].some((end) => isAtJoint(end, other)) ||
+        [other.start, other.end].some((end) => isAtJoint(end, beam)),
+    )
+    .map((other) => cutToFace(axis, other, offsetMm));
+  return combineCuts([cutToBeam(axis, beam, offsetMm), ...neighborCuts], outwardSign);
 }

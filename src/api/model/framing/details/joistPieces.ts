@@ -1,8 +1,9 @@
-import { LUMBER_THICKNESS_MM } from '../../../lumber/sizes';
+import { areSegmentBoundsNear } from '../../../geometry/segment';
+import { HALF_THICKNESS_MM, LUMBER_THICKNESS_MM } from '../../../lumber/sizes';
 import { isAtLeast, isGreaterThan, isSameLength } from '../../../units/tolerance';
 import type { ZoneLayout } from '../beams/layOutBeams';
 import type { ZoneBeam } from '../beams/zoneBeam';
-import type { FrameSettings } from '../frameSettings';
+import { POSITION_TOLERANCE_MM, type FrameSettings } from '../frameSettings';
 import type { Bearing, SupportedJoist } from '../joists/bearings';
 import { getJoistY } from '../joists/joist';
 import { listJoistBays, type JoistBay } from '../joists/joistBays';
@@ -12,7 +13,6 @@ import { cutAtEdge, cutAtFlushBeam } from './joistCuts';
 import {
   cutSquare,
   getShortFaceMm,
-  HALF_THICKNESS_MM,
   offsetLine,
   type Line,
   type Piece,
@@ -51,6 +51,7 @@ function canLap({ joist, bearings }: SupportedJoist): boolean {
 function cutJoist(
   supported: JointedJoist,
   isLapped: boolean,
+  nearBeamsByBeam: ReadonlyMap<ZoneBeam, ZoneBeam[]>,
   zone: Zone,
   settings: FrameSettings,
 ): CutJoist {
@@ -60,7 +61,7 @@ function cutJoist(
   const cutAtBearing = (axis: Line, bearingIndex: number, outwardSign: number): PieceEnd => {
     const { beam, distanceMm } = bearings[bearingIndex];
     if (beam && settings.beamStyle === 'flush')
-      return cutAtFlushBeam(axis, beam, outwardSign, settings);
+      return cutAtFlushBeam(axis, beam, nearBeamsByBeam.get(beam) ?? [], outwardSign, settings);
     if (bearingIndex === 0) return cutAtEdge(axis, joist.startEdge, zone);
     if (bearingIndex === lastIndex) return cutAtEdge(axis, joist.endEdge, zone);
     return cutSquare(distanceMm + (isLapped ? outwardSign * getLapMm(joist) : 0));
@@ -100,7 +101,7 @@ function haveConflictingJoints({ left, right }: JoistBay<JointedJoist>): boolean
 
 /** Cuts each joist to its rims or ledgers, and into pieces at flush beams or where it exceeds the stock. */
 export function cutJoists(
-  { zone, supportedJoists }: ZoneLayout,
+  { zone, beams, supportedJoists }: ZoneLayout,
   settings: FrameSettings,
 ): CutJoist[] {
   const joists = supportedJoists.map((supported) => ({
@@ -112,12 +113,20 @@ export function cutJoists(
       .filter(haveConflictingJoints)
       .map(({ right }) => right),
   );
+  const nearBeamsByBeam = new Map(
+    beams.map((beam) => [
+      beam,
+      beams.filter(
+        (other) => other !== beam && areSegmentBoundsNear(beam, other, POSITION_TOLERANCE_MM),
+      ),
+    ]),
+  );
   return joists.map((joist) => {
     const isLapped =
       settings.beamStyle === 'drop' &&
       joist.jointsMm.length > 0 &&
       !buttedJoists.has(joist) &&
       canLap(joist);
-    return cutJoist(joist, isLapped, zone, settings);
+    return cutJoist(joist, isLapped, nearBeamsByBeam, zone, settings);
   });
 }

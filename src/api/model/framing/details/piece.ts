@@ -1,6 +1,7 @@
 import { DEGREES_PER_RADIAN } from '../../../geometry/angle';
+import { createLocalAxes } from '../../../geometry/localAxes';
+import { getTurnAngle } from '../../../geometry/miteredStrip';
 import {
-  createPoint3,
   getCrossProduct,
   getDotProduct,
   getNormal,
@@ -8,10 +9,10 @@ import {
   subtractPoints,
   type Point,
 } from '../../../geometry/point';
-import { ACTUAL_SIZES, LUMBER_THICKNESS_MM, type JoistSize } from '../../../lumber/sizes';
+import { ACTUAL_SIZES, HALF_THICKNESS_MM, type JoistSize } from '../../../lumber/sizes';
 import { isSameLength } from '../../../units/tolerance';
 import type { MemberType, UnmarkedMember } from '../../member';
-import { extrudeFootprint } from '../../profiles';
+import { getModelPoint } from '../../solids';
 import { chooseJoints, type JointRequest } from '../chooseJoints';
 import type { FrameSettings } from '../frameSettings';
 import { convertToPlan, type Zone } from '../zones/zone';
@@ -44,7 +45,6 @@ export interface PieceRole {
   topMm: number;
 }
 
-export const HALF_THICKNESS_MM = LUMBER_THICKNESS_MM / 2;
 /** A cut more than 70° off square leaves a feather edge, so such ends are cut square instead. */
 const MIN_CUT_SINE = Math.cos(70 / DEGREES_PER_RADIAN);
 
@@ -54,6 +54,11 @@ export function offsetLine({ start, direction }: Line, distanceMm: number): Line
 
 export function getDistanceAlong({ start, direction }: Line, point: Point): number {
   return getDotProduct(subtractPoints(point, start), direction);
+}
+
+/** Positive on the side that the line's normal points to. */
+export function getOffsetFrom({ start, direction }: Line, point: Point): number {
+  return getCrossProduct(direction, subtractPoints(point, start));
 }
 
 export function canCutAlong(axis: Line, cut: Line): boolean {
@@ -75,9 +80,7 @@ export function cutAlong(axis: Line, cut: Line): PieceEnd {
 
 /** The line that halves the joint where a piece arriving along `incoming` leaves along `outgoing`. */
 export function getMiterLine(corner: Point, incoming: Point, outgoing: Point): Line {
-  const angle =
-    Math.atan2(incoming.y, incoming.x) +
-    Math.atan2(getCrossProduct(incoming, outgoing), getDotProduct(incoming, outgoing)) / 2;
+  const angle = Math.atan2(incoming.y, incoming.x) + getTurnAngle(incoming, outgoing) / 2;
   return { start: corner, direction: { x: -Math.sin(angle), y: Math.cos(angle) } };
 }
 
@@ -131,20 +134,13 @@ export function createPieceMember(
   settings: FrameSettings,
 ): UnmarkedMember {
   const { depthMm } = ACTUAL_SIZES[size];
-  const { direction } = axis;
-  const getCutPoint = ({ distanceMm, bevelMm }: PieceEnd, side: number): Point => {
-    const alongMm = distanceMm + side * bevelMm;
-    const acrossMm = side * HALF_THICKNESS_MM;
-    return {
-      x: axis.start.x + direction.x * alongMm - direction.y * acrossMm,
-      y: axis.start.y + direction.y * alongMm + direction.x * acrossMm,
-    };
-  };
-  const footprint = [
-    getCutPoint(start, -1),
-    getCutPoint(end, -1),
-    getCutPoint(end, 1),
-    getCutPoint(start, 1),
+  const axes = createLocalAxes(axis.start, axis.direction);
+  const bottomMm = topMm - depthMm;
+  const pointsMm = [
+    getModelPoint(axes, start.distanceMm - start.bevelMm, -HALF_THICKNESS_MM, bottomMm),
+    getModelPoint(axes, end.distanceMm - end.bevelMm, -HALF_THICKNESS_MM, bottomMm),
+    getModelPoint(axes, end.distanceMm + end.bevelMm, HALF_THICKNESS_MM, bottomMm),
+    getModelPoint(axes, start.distanceMm + start.bevelMm, HALF_THICKNESS_MM, bottomMm),
   ];
   return {
     id,
@@ -154,8 +150,8 @@ export function createPieceMember(
     size,
     lengthMm: end.distanceMm - start.distanceMm + Math.abs(start.bevelMm) + Math.abs(end.bevelMm),
     cutAnglesDeg: [getCutAngleDeg(start), getCutAngleDeg(end)],
-    startMm: createPoint3(getCutPoint(start, 0), topMm - depthMm / 2),
-    endMm: createPoint3(getCutPoint(end, 0), topMm - depthMm / 2),
-    profile: extrudeFootprint(footprint, topMm - depthMm, depthMm),
+    startMm: getModelPoint(axes, start.distanceMm, 0, topMm - depthMm / 2),
+    endMm: getModelPoint(axes, end.distanceMm, 0, topMm - depthMm / 2),
+    profile: { pointsMm, extrusionMm: { x: 0, y: 0, z: depthMm } },
   };
 }

@@ -1,10 +1,11 @@
-import { createPoint3, movePoint } from '../../../geometry/point';
+import { createLocalAxes } from '../../../geometry/localAxes';
 import { ACTUAL_SIZES } from '../../../lumber/sizes';
 import { MM_PER_INCH } from '../../../units/conversion';
 import { isAtLeast } from '../../../units/tolerance';
 import { POST_BOTTOM_MM } from '../../footing';
-import { SQUARE_CUTS, type UnmarkedMember } from '../../member';
-import { extrudeFootprint, getRectangularFootprint } from '../../profiles';
+import type { UnmarkedMember } from '../../member';
+import { createMemberList, type MemberStock } from '../../memberList';
+import { createPlumbSolid } from '../../solids';
 import type { FrameSettings } from '../frameSettings';
 import type { Post } from '../posts/placePosts';
 
@@ -23,27 +24,20 @@ export function createPostMembers(
   if (!hasPosts(settings)) return [];
   const { sectionId, structure, beamBottomMm } = settings;
   const { thicknessMm, depthMm } = ACTUAL_SIZES[structure.postSize];
-  const lengthMm = beamBottomMm - POST_BOTTOM_MM;
-  return posts.map(({ center, direction }, index) => {
-    const planAxis = {
-      start: movePoint(center, direction, -thicknessMm / 2),
-      end: movePoint(center, direction, thicknessMm / 2),
-    };
-    return {
-      id: `${sectionId}/post/${index}`,
-      sectionId,
-      type: 'post',
-      material: structure.species,
-      size: structure.postSize,
-      lengthMm,
-      cutAnglesDeg: SQUARE_CUTS,
-      startMm: createPoint3(center, POST_BOTTOM_MM),
-      endMm: createPoint3(center, beamBottomMm),
-      profile: extrudeFootprint(
-        getRectangularFootprint(planAxis, depthMm),
-        POST_BOTTOM_MM,
-        lengthMm,
-      ),
-    };
-  });
+  const bounds = {
+    minX: -thicknessMm / 2,
+    minY: -depthMm / 2,
+    maxX: thicknessMm / 2,
+    maxY: depthMm / 2,
+  };
+  const heightsMm = { min: POST_BOTTOM_MM, max: beamBottomMm };
+  const stock: MemberStock = {
+    type: 'post',
+    material: structure.species,
+    size: structure.postSize,
+  };
+  const list = createMemberList(`${sectionId}-post`, { sectionId });
+  return posts.map(({ center, direction }) =>
+    list.addMember(stock, createPlumbSolid(createLocalAxes(center, direction), bounds, heightsMm)),
+  );
 }

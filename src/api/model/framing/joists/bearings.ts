@@ -64,7 +64,10 @@ export function findBearings(joist: JoistLine, beams: readonly ZoneBeam[]): Bear
       beam: null,
     });
   }
+  const minX = Math.min(joist.start.x, joist.end.x) - POSITION_TOLERANCE_MM;
+  const maxX = Math.max(joist.start.x, joist.end.x) + POSITION_TOLERANCE_MM;
   for (const beam of beams) {
+    if (beam.start.x > maxX || beam.end.x < minX) continue;
     const distanceMm = findCrossingMm(joist, beam);
     if (distanceMm !== null) insertBearing(bearings, { distanceMm, beam });
   }

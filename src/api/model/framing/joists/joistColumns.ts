@@ -1,11 +1,11 @@
 import type { Point } from '../../../geometry/point';
-import { LUMBER_THICKNESS_MM } from '../../../lumber/sizes';
+import { HALF_THICKNESS_MM, LUMBER_THICKNESS_MM } from '../../../lumber/sizes';
 import { MM_PER_INCH } from '../../../units/conversion';
 import type { Range } from '../../../units/range';
 import { divideRoundingUp, isAtLeast, isGreaterThan, isLessThan } from '../../../units/tolerance';
 import { POSITION_TOLERANCE_MM } from '../frameSettings';
 import { MAX_TAPERED_SIDE_SINE, PARALLEL_SIDE_TOLERANCE_MM } from '../zones/createZone';
-import { getSkewCosine, isConvexCorner, type Zone, type ZoneEdge } from '../zones/zone';
+import { getFacing, getSkewCosine, isConvexCorner, type Zone, type ZoneEdge } from '../zones/zone';
 
 /** An x position at which joists run across the whole zone. */
 export interface JoistColumn {
@@ -14,7 +14,6 @@ export interface JoistColumn {
   kind: 'side' | 'field' | 'limit';
 }
 
-const HALF_THICKNESS_MM = LUMBER_THICKNESS_MM / 2;
 /** A narrower gap leaves no room for a hanger. */
 const MIN_LAST_GAP_MM = 4 * MM_PER_INCH;
 
@@ -100,6 +99,21 @@ function listFixedColumns(zone: Zone, spacingMm: number): JoistColumn[] {
       { x: faceX + inwardSign * HALF_THICKNESS_MM, kind: 'side' },
       inwardSign,
     );
+  }
+  // At a wrapped corner of the house, a field joist could land half on the ledger and half on the beam.
+  for (const ledger of zone.edges.filter((edge) => edge.role === 'ledger')) {
+    for (const { corner, neighborIndex, inwardSign } of [
+      { corner: ledger.start, neighborIndex: ledger.previousIndex, inwardSign: getFacing(ledger) },
+      { corner: ledger.end, neighborIndex: ledger.nextIndex, inwardSign: -getFacing(ledger) },
+    ]) {
+      const neighbor = zone.edges[neighborIndex];
+      if (neighbor.kind === 'zone_boundary' && neighbor.role === 'beam')
+        addFixedColumn(
+          columns,
+          { x: corner.x + inwardSign * HALF_THICKNESS_MM, kind: 'side' },
+          inwardSign,
+        );
+    }
   }
   for (const { min, max } of listGrazingRanges(zone)) {
     addFixedColumn(columns, { x: min, kind: 'side' }, -1);

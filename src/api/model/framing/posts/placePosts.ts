@@ -1,5 +1,5 @@
 import type { OutlineEdge } from '../../../geometry/outline';
-import { movePoint, type Point } from '../../../geometry/point';
+import { getDistance, movePoint, type Point } from '../../../geometry/point';
 import { getDistanceToSegment, getProjectionFraction } from '../../../geometry/segment';
 import { getMaxEffectiveJoistSpanMm } from '../../../irc/beamSpans';
 import { WARNING_UTILIZATION } from '../../../project/joistBay';
@@ -7,14 +7,14 @@ import { MM_PER_INCH } from '../../../units/conversion';
 import { isAtLeast } from '../../../units/tolerance';
 import type { FrameSettings } from '../frameSettings';
 import { getSkewCosine } from '../zones/zone';
-import { findJunctions } from './junctions';
+import { findJunctions, type Junction } from './junctions';
 import { getBeamSpanLimitMm, type PlanBeam } from './planBeams';
 import { choosePostDistancesMm, OVERHANGS_MM } from './postSpacing';
 
 /** A support point of one or more beams, in plan coordinates. On a low deck it is only a pier. */
 export interface Post {
   center: Point;
-  /** Along the beam that is most nearly square to its joists. */
+  /** Along its beam. The wide side of an oblong post lies across it. */
   direction: Point;
 }
 
@@ -60,8 +60,13 @@ function getMaxBayMm(beam: PlanBeam, settings: FrameSettings): number {
   return spanMm * WARNING_UTILIZATION;
 }
 
-function pickSquarerBeam(first: PlanBeam, second: PlanBeam): PlanBeam {
-  return getSkewCosine(second.zoneBeam) > getSkewCosine(first.zoneBeam) ? second : first;
+/** A beam that runs past the post comes first, so that an oblong post leaves the other a ledge to bear on. */
+function choosePostDirection({ center, beams }: Junction, { postWidthMm }: FrameSettings): Point {
+  const getRank = ({ start, end, zoneBeam }: PlanBeam): number => {
+    const runsPast = Math.min(getDistance(center, start), getDistance(center, end)) > postWidthMm;
+    return Number(runsPast) + getSkewCosine(zoneBeam);
+  };
+  return [...beams].reduce((best, beam) => (getRank(beam) > getRank(best) ? beam : best)).direction;
 }
 
 /** Step 10. One shared post where beams meet; between those, the fewest equal bays. */
@@ -74,7 +79,7 @@ export function placePosts(
     beams: junction.beams,
     post: {
       center: junction.center,
-      direction: [...junction.beams].reduce(pickSquarerBeam).direction,
+      direction: choosePostDirection(junction, settings),
     },
   }));
   return beams.map((beam) => {

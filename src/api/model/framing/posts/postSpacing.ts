@@ -1,4 +1,3 @@
-import { findMinBy } from '../../../collections';
 import { MAX_CANTILEVER_RATIO } from '../../../irc/joistCantilevers';
 import { WARNING_UTILIZATION } from '../../../project/joistBay';
 import { MM_PER_INCH } from '../../../units/conversion';
@@ -102,14 +101,29 @@ function getCost(start: EndOption, end: EndOption, request: PostSpacingRequest):
   return cost;
 }
 
+function chooseEnds(request: PostSpacingRequest): { start: EndOption; end: EndOption } {
+  const startOptions = listEndOptions(request, true);
+  const endOptions = listEndOptions(request, false);
+  const [maxStartMm, maxEndMm] = [startOptions, endOptions].map((options) =>
+    Math.max(...options.map(({ overhangMm }) => overhangMm)),
+  );
+  const minPostCost =
+    POST_COST * divideRoundingUp(request.lengthMm - maxStartMm - maxEndMm, request.maxBayMm);
+
+  let best = { start: startOptions[0], end: endOptions[0], cost: Infinity };
+  for (const start of startOptions) {
+    for (const end of endOptions) {
+      if (minPostCost + start.preferenceIndex + end.preferenceIndex >= best.cost) break;
+      const cost = getCost(start, end, request);
+      if (cost < best.cost) best = { start, end, cost };
+    }
+  }
+  return best;
+}
+
 /** The fewest posts that keep every bay and overhang within its limit, in ascending order. */
 export function choosePostDistancesMm(request: PostSpacingRequest): number[] {
-  const endOptions = listEndOptions(request, false);
-  const pairs = listEndOptions(request, true).flatMap((start) =>
-    endOptions.map((end) => ({ start, end })),
-  );
-  const { start, end } =
-    findMinBy(pairs, (pair) => getCost(pair.start, pair.end, request)) ?? pairs[0];
+  const { start, end } = chooseEnds(request);
 
   const fixedMm = listFixedPostsMm(start, end, request);
   return fixedMm.flatMap((distanceMm, index) => {

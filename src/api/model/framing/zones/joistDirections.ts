@@ -1,5 +1,4 @@
-import { ANGLE_TOLERANCE_RAD } from '../../../geometry/angle';
-import { getCrossProduct, getDirection, getNormal, type Point } from '../../../geometry/point';
+import { areParallel, getDirection, getNormal, type Point } from '../../../geometry/point';
 import { getRingSegments } from '../../../geometry/polygon';
 import { getSegmentLength } from '../../../geometry/segment';
 import { isAtLeast, isSameLength } from '../../../units/tolerance';
@@ -29,9 +28,7 @@ export function listJoistDirections({ outline }: ZoneRegion): Point[] {
 
   const directions: Point[] = [];
   for (const { lengthMm, inwardNormal } of candidates) {
-    const isNew = directions.every(
-      (direction) => Math.abs(getCrossProduct(direction, inwardNormal)) > ANGLE_TOLERANCE_RAD,
-    );
+    const isNew = !directions.some((direction) => areParallel(direction, inwardNormal));
     if (isNew && isAtLeast(lengthMm, minLengthMm)) directions.push(inwardNormal);
   }
   return directions.slice(0, MAX_CANDIDATE_COUNT);

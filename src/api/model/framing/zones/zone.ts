@@ -32,7 +32,7 @@ export interface Zone {
 }
 
 /** Just under cos 60°, so that an edge at exactly 60° is not steep. */
-const STEEP_EDGE_COSINE = 0.499;
+export const STEEP_EDGE_COSINE = 0.499;
 
 export function convertToZone(planPoint: Point, { axes }: Zone): Point {
   return getLocalPoint(axes, planPoint);
