@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { PRESET_IDS } from '../src/api/project/presets';
 import { createExportSource } from '../test/support/createExportSource';
 import { launchBrowser } from '../test/support/preview';
-import { createSampleProject, listAllExportOptions, writeExport } from './exports/writeExport';
+import { createSampleProject, listAllExportOptions } from './exports/samples';
+import { writeExport } from './exports/writeExport';
 
 async function exportSamples(outputDirectory: string): Promise<void> {
   const browser = await launchBrowser();

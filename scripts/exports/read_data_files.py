@@ -29,7 +29,9 @@ def check_dxf(sample):
     units = sample["units"]
     document = ezdxf.readfile(sample["paths"]["dxf"])
     auditor = document.audit()
-    assert not auditor.errors and not auditor.fixes, [entry.message for entry in auditor.errors + auditor.fixes]
+    assert not auditor.errors and not auditor.fixes, [
+        entry.message for entry in auditor.errors + auditor.fixes
+    ]
     assert document.header["$INSUNITS"] == INSUNITS[units]
 
     modelspace = document.modelspace()
@@ -47,7 +49,10 @@ def check_dxf(sample):
     for dimension in dimensions:
         text = dimension.get_geometry_block().query("TEXT").first.dxf.text
         measurement = dimension.get_measurement()
-        assert abs(measurement - parse_length(text)) <= DISPLAY_TOLERANCES[units], (measurement, text)
+        assert abs(measurement - parse_length(text)) <= DISPLAY_TOLERANCES[units], (
+            measurement,
+            text,
+        )
 
 
 def check_mesh(path, expected_extents_m):
@@ -55,7 +60,10 @@ def check_mesh(path, expected_extents_m):
     assert re.search(r"Primitive Types: +triangles\n", report), "the mesh is not triangles only"
     corners = re.findall(r"(?:Minimum|Maximum) point +\((.*)\)", report)
     extents_m = [float(value) for corner in corners for value in corner.split()]
-    assert math.dist(extents_m, expected_extents_m) < EXTENT_TOLERANCE_M, (extents_m, expected_extents_m)
+    assert math.dist(extents_m, expected_extents_m) < EXTENT_TOLERANCE_M, (
+        extents_m,
+        expected_extents_m,
+    )
 
 
 def check_obj(sample):

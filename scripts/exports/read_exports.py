@@ -4,6 +4,7 @@ import json
 import sys
 import traceback
 from concurrent.futures import ProcessPoolExecutor
+from itertools import chain
 
 from read_data_files import DATA_CHECKS
 from read_pdfs import PDF_CHECKS
@@ -22,9 +23,11 @@ def list_failures(sample):
 def main():
     samples = json.load(sys.stdin.buffer)
     with ProcessPoolExecutor() as executor:
-        failures = sum(executor.map(list_failures, samples), [])
+        failures = list(chain.from_iterable(executor.map(list_failures, samples)))
     file_count = sum(len(sample["paths"]) for sample in samples)
-    print(*failures, f"{file_count} exports of {len(samples)} projects, {len(failures)} failures", sep="\n")
+    for failure in failures:
+        print(failure)
+    print(f"{file_count} exports of {len(samples)} projects, {len(failures)} failures")
     return 1 if failures else 0
 
 

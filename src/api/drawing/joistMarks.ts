@@ -6,7 +6,7 @@ import type { FrameZone } from '../model/framing/frame';
 import type { DrawingSource } from './drawing';
 import { listMarkedEdges } from './siteLayout';
 
-export interface JoistMarks {
+interface JoistMarks {
   sectionId: string;
   /** The corner that the tape is hooked on. */
   cornerMark: string;

@@ -22,7 +22,7 @@ export interface MarkedFooting extends Footing {
   mark: string;
 }
 
-export interface MarkedCorner {
+interface MarkedCorner {
   mark: string;
   point: Point;
   /** Unit vector away from a square outside corner. */
@@ -35,7 +35,7 @@ export interface MarkedEdge extends SectionEdge {
   endMark: string;
 }
 
-export interface BaselineOffsets {
+interface BaselineOffsets {
   baseline: Baseline;
   /** Parallel to the baseline, from its start toward its end. */
   alongMm: number;

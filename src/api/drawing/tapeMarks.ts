@@ -8,13 +8,13 @@ import { formatLength, formatShortLength } from '../units/formatLength';
 
 const STEP_COLUMNS = ['step', 'rise', 'run', 'diagonal'] as const;
 
-export interface BayDescription {
+interface BayDescription {
   title: string;
   summary: string;
   marks: string[];
 }
 
-export interface StringerDescription {
+interface StringerDescription {
   facts: [label: string, value: string][];
   columnTitles: string[];
   /** One per step, from the bottom up. */

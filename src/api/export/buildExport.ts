@@ -37,7 +37,7 @@ const FILE_TYPES: Record<ExportKind, { extension: string; mimeType: string }> = 
 };
 
 /** A finished file, or the job that prints it. */
-export type ExportOutput = { fileName: string; mimeType: string } & (
+type ExportOutput = { fileName: string; mimeType: string } & (
   { content: string | Uint8Array } | { printJob: PrintJob }
 );
 

@@ -31,13 +31,19 @@ async function readObjTriangles() {
 }
 
 test.each([
-  ['imperial', 1, 192],
-  ['metric', 4, 4876.8],
-])('in %s, DXF declares $INSUNITS %d and a 16 ft edge is %d units', async (units, code, length) => {
+  ['imperial', 1],
+  ['metric', 4],
+])('in %s, DXF declares $INSUNITS %d', async (units, expectedCode) => {
+  expect(await buildContent('dxf', { units })).toContain(`$INSUNITS\n70\n${expectedCode}\n`);
+});
+
+test.each([
+  ['imperial', 192],
+  ['metric', 4876.8],
+])('in %s, a 16 ft edge is %d DXF units', async (units, expectedLength) => {
   const dxf = (await buildContent('dxf', { units })).replaceAll('\n', ' ');
 
-  expect(dxf).toContain(`$INSUNITS 70 ${code} `);
-  expect(dxf).toContain(`13 0 23 0 33 0 14 ${length} 24 0 34 0 `);
+  expect(dxf).toContain(`13 0 23 0 33 0 14 ${expectedLength} 24 0 34 0 `);
 });
 
 test('an OBJ’s solids are closed: each edge is used once in each direction', async () => {

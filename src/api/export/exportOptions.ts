@@ -5,7 +5,7 @@ import type { BusinessDetails } from '../settings/appSettings';
 import type { UnitSystem } from '../units/conversion';
 
 export const PDF_KINDS = ['quote', 'permit', 'jobSite', 'cost'] as const;
-export const DATA_KINDS = ['dxf', 'obj', 'dae', 'cutList', 'purchaseList'] as const;
+const DATA_KINDS = ['dxf', 'obj', 'dae', 'cutList', 'purchaseList'] as const;
 export const EXPORT_KINDS = [...PDF_KINDS, ...DATA_KINDS] as const;
 export type PdfKind = (typeof PDF_KINDS)[number];
 export type DataKind = (typeof DATA_KINDS)[number];

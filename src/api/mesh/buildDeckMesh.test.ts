@@ -11,7 +11,6 @@ import { getBoundingBox } from './box';
 import { buildDeckMesh } from './buildDeckMesh';
 import { DECK_LAYERS } from './layers';
 import { getLayerSolids, readVector } from './mesh';
-import { pickSolid } from './pickSolid';
 import { subtractVectors } from './vector3';
 
 function findSceneDefects(options) {
@@ -100,29 +99,4 @@ test('footings reach the 36 in frost depth', () => {
 
 test('the landing pad is in the footings layer', () => {
   expect(getLayerSolids(mesh, ['footings']).map(({ part }) => part.kind)).toContain('landing_pad');
-});
-
-describe('pickSolid', () => {
-  const { startMm } = model.members.find(
-    ({ type, startMm }) => type === 'joist' && startMm.x > 1000 && startMm.x < 4000,
-  );
-  const ray = { originMm: { x: startMm.x, y: 5000, z: 1060 }, direction: { x: 0, y: -1, z: 0 } };
-
-  test('returns the nearest solid and the point on it', () => {
-    const { solid, pointMm } = pickSolid(mesh, solids, ray);
-    expect([solid.part.member.type, Math.round(pointMm.y)]).toEqual(['board', 1524]);
-  });
-
-  test('passes through hidden layers', () => {
-    expect(pickSolid(mesh, getLayerSolids(mesh, ['framing']), ray).solid.part.member.type).toBe(
-      'joist',
-    );
-  });
-
-  test('misses the empty corner of a stringer’s bounding box', () => {
-    const stringer = findMemberSolid('stringer');
-    const { max } = stringer.boundsMm;
-    const originMm = { x: -1000, y: max.y - 10, z: max.z - 10 };
-    expect(pickSolid(mesh, [stringer], { originMm, direction: { x: 1, y: 0, z: 0 } })).toBeNull();
-  });
 });

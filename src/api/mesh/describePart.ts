@@ -8,7 +8,7 @@ import type { UnitSystem } from '../units/conversion';
 import { formatLength, formatShortLength } from '../units/formatLength';
 import type { DeckPart } from './mesh';
 
-export interface PartDescription {
+interface PartDescription {
   /** As on the plans and in the cut list; null for a part that has none there. */
   mark: string | null;
   title: string;

@@ -3,7 +3,8 @@ import { groupBy } from '../../collections';
 import type { MeshMaterial } from '../../mesh/materials';
 import type { Mesh, MeshGroup } from '../../mesh/mesh';
 import { flattenText } from '../userText';
-import { formatMaterialColor, listMeshMaterials, weldGroup } from './weldGroup';
+import { formatMaterialColor, listMeshMaterials } from './meshMaterials';
+import { weldGroup } from './weldGroup';
 
 /** A key that starts with `$` is an attribute. */
 type XmlElement = Record<string, unknown>;

@@ -1,7 +1,8 @@
 import { groupBy } from '../../collections';
 import type { Mesh } from '../../mesh/mesh';
 import { flattenText } from '../userText';
-import { formatMaterialColor, listMeshMaterials, weldGroup, type WeldedGroup } from './weldGroup';
+import { formatMaterialColor, listMeshMaterials } from './meshMaterials';
+import { weldGroup, type WeldedGroup } from './weldGroup';
 
 /** `firstPosition` and `firstNormal` are the group's first indexes in the file, counted from 1. */
 function formatFaces(

@@ -1,11 +1,9 @@
-import { MATERIAL_COLORS, type MeshMaterial } from '../../mesh/materials';
 import type { Mesh, MeshGroup } from '../../mesh/mesh';
 import { MM_PER_METER } from '../../units/conversion';
 
 /** Hundredths of a millimeter. */
 const POSITION_STEPS_PER_METER = 100_000;
 const NORMAL_STEP_COUNT = 100_000;
-const MAX_COLOR_CHANNEL = 255;
 
 /** A mesh group in which the faces of each solid share its corners, so that CAD sees it closed. */
 export interface WeldedGroup {
@@ -53,9 +51,12 @@ function indexVectors(
   for (const { firstVertex, vertexCount } of group.solids) {
     for (let vertex = firstVertex; vertex < firstVertex + vertexCount; vertex++) {
       const equalVertex = findEqualVertex(values, firstVertex, vertex);
-      indexByVertex[vertex - group.firstVertex] =
-        equalVertex === vertex ? vectors.length : indexByVertex[equalVertex - group.firstVertex];
-      if (equalVertex === vertex) vectors.push(formatVertex(vertex));
+      if (equalVertex === vertex) {
+        indexByVertex[vertex - group.firstVertex] = vectors.length;
+        vectors.push(formatVertex(vertex));
+      } else {
+        indexByVertex[vertex - group.firstVertex] = indexByVertex[equalVertex - group.firstVertex];
+      }
     }
   }
   const corners = indexes.subarray(
@@ -73,15 +74,4 @@ export function weldGroup(mesh: Mesh, group: MeshGroup): WeldedGroup {
     formatVector(mesh.normals, vertex, 1, NORMAL_STEP_COUNT),
   );
   return { positions, normals, positionIndexes, normalIndexes };
-}
-
-/** `r g b`, each from 0 to 1. */
-export function formatMaterialColor(material: MeshMaterial): string {
-  return MATERIAL_COLORS[material]
-    .map((channel) => (channel / MAX_COLOR_CHANNEL).toFixed(3))
-    .join(' ');
-}
-
-export function listMeshMaterials({ groups }: Mesh): MeshMaterial[] {
-  return [...new Set(groups.map(({ material }) => material))];
 }

@@ -5,7 +5,7 @@ import { listColumnTitles } from '../columnTitles';
 import { listFailedChecks } from '../failures';
 import { createHeading, PDF_FONTS, type PageBlock, type PageColumn } from '../pdf/blocks';
 import { createTable, type PdfTableRow } from '../pdf/table';
-import { getStairName, joinPhrases, listLevelName } from './documentContext';
+import { getStairName, joinPhrases, listLevelName } from './phrases';
 
 function getCheckName(source: DrawingSource, { code, sectionId, stairId }: Check): string {
   const scope =

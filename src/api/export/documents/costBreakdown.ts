@@ -8,7 +8,8 @@ import { listColumnTitles } from '../columnTitles';
 import { createHeading } from '../pdf/blocks';
 import { createTable, type PdfTableRow } from '../pdf/table';
 import { createFailureList } from './checkTables';
-import { joinPhrases, type DocumentContext } from './documentContext';
+import type { DocumentContext } from './documentContext';
+import { joinPhrases } from './phrases';
 import { renderReport } from './report';
 
 function listSummaryRows({ t }: DocumentContext, cost: Cost): PdfTableRow[] {

@@ -5,12 +5,15 @@ import type { PrintJob } from '../../services';
 import { createHeading } from '../pdf/blocks';
 import { createFittedFigure } from '../pdf/figure';
 import { createFactTable } from '../pdf/table';
+import { createBeamSchedule } from './beamSchedule';
 import { createFailureList } from './checkTables';
+import { createCuttingDiagrams } from './cuttingDiagrams';
 import type { DocumentContext } from './documentContext';
+import { createEdgeSchedule } from './edgeSchedule';
+import { createLayoutSchedule } from './layoutSchedules';
 import { createGuardMarkTables, createJoistMarkTables, createStairMarkTables } from './markTables';
-import { createCutListTable, createCuttingDiagrams, createPurchaseTable } from './materialTables';
+import { createCutListTable, createPurchaseTable } from './materialTables';
 import { renderReport } from './report';
-import { createBeamSchedule, createEdgeSchedule, createLayoutSchedule } from './schedules';
 import {
   listConnectionFacts,
   listFoundationFacts,

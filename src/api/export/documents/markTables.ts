@@ -21,8 +21,7 @@ import {
 import { createFittedFigure } from '../pdf/figure';
 import { splitIntoChunks } from '../pdf/paginate';
 import { createTable } from '../pdf/table';
-import { getStairName, joinPhrases, listLevelName } from './documentContext';
-import { formatEnds } from './schedules';
+import { formatEnds, getStairName, joinPhrases, listLevelName } from './phrases';
 
 const MARK_CELL_WIDTH_PT = 66;
 const JOIST_CELL_WIDTH_PT = 90;

@@ -20,7 +20,7 @@ const PAGE_NUMBER_WIDTH_PT = 90;
 export function createPageFooter(
   context: DocumentContext,
   column: PageColumn,
-  number = 1,
+  pageNumber = 1,
   pageCount = 1,
 ): PageBlock {
   const { t } = context;
@@ -38,7 +38,7 @@ export function createPageFooter(
         createText(textColumn, t('settings.disclaimer'), PDF_FONTS.caption),
       ]),
       stackBlocks([
-        createText(numberColumn, t('documents.page', { number, pageCount }), {
+        createText(numberColumn, t('documents.page', { pageNumber, pageCount }), {
           ...numberFont,
           color: 'text',
           isBold: true,

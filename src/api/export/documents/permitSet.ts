@@ -9,8 +9,11 @@ import { paginateBlocks } from '../pdf/paginate';
 import { createPrintJob } from '../pdf/printJob';
 import { translateSvg } from '../pdf/svg';
 import { createFactTable, type Fact } from '../pdf/table';
+import { createBeamSchedule } from './beamSchedule';
 import { createCheckTable } from './checkTables';
-import { joinPhrases, type DocumentContext } from './documentContext';
+import type { DocumentContext } from './documentContext';
+import { createEdgeSchedule } from './edgeSchedule';
+import { createFootingSchedule } from './layoutSchedules';
 import { createPageFooter, PAGE_MARGIN_PT } from './pageFooter';
 import { createCoverSheet } from './permitCover';
 import {
@@ -19,7 +22,7 @@ import {
   createPlanSheets,
   type SheetArea,
 } from './permitSheets';
-import { createBeamSchedule, createEdgeSchedule, createFootingSchedule } from './schedules';
+import { joinPhrases } from './phrases';
 import {
   listConnectionFacts,
   listFoundationFacts,

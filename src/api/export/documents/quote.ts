@@ -26,12 +26,13 @@ import { createFittedFigure } from '../pdf/figure';
 import { renderRule } from '../pdf/svg';
 import { createFactTable, createTable, type Fact } from '../pdf/table';
 import { createFailureList } from './checkTables';
-import { joinPhrases, type DocumentContext } from './documentContext';
+import type { DocumentContext } from './documentContext';
+import { joinPhrases } from './phrases';
 import { renderReport, type ReportLayout } from './report';
 import { listFootingFacts, listFrameFacts, listSurfaceFacts } from './specifications';
 
 /** All that the client is told of the estimate: no quantity, and no amount but the total. */
-export interface Offer {
+interface Offer {
   totalCents: number;
   currency: Currency;
   materials: { product: StockProduct; memberTypes: MemberType[] }[];

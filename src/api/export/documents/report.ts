@@ -17,8 +17,9 @@ import {
 import { paginateBlocks } from '../pdf/paginate';
 import { createPrintJob } from '../pdf/printJob';
 import { translateSvg } from '../pdf/svg';
-import { joinPhrases, listBusinessLines, type DocumentContext } from './documentContext';
+import { listBusinessLines, type DocumentContext } from './documentContext';
 import { createPageFooter, PAGE_MARGIN_PT } from './pageFooter';
+import { joinPhrases } from './phrases';
 
 const BAND_PADDING_PT = 16;
 

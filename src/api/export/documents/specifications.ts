@@ -17,7 +17,7 @@ import type { Section } from '../../project/sectionSchema';
 import { formatArea } from '../../units/formatArea';
 import { formatLength, formatShortLength } from '../../units/formatLength';
 import type { Fact } from '../pdf/table';
-import { getStairName, joinPhrases, listLevelName } from './documentContext';
+import { getStairName, joinPhrases, listLevelName } from './phrases';
 
 /** One fact where every level reads the same, and otherwise one for each level that has it. */
 export function listSectionFacts(

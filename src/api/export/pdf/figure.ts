@@ -17,7 +17,7 @@ import { renderRule, renderText, translateSvg } from './svg';
 
 export const CAPTION_HEIGHT_PT = 38;
 
-export interface ScaledDrawing {
+interface ScaledDrawing {
   title: string;
   layout: DrawingLayout;
   ratio: number;

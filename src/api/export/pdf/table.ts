@@ -27,7 +27,7 @@ export interface PdfTableRow {
   kind?: keyof typeof ROW_STYLES;
 }
 
-export interface PdfTable {
+interface PdfTable {
   titles?: readonly string[];
   /** The indexes of the columns that are aligned to the right. */
   numericColumns?: readonly number[];

@@ -4,7 +4,7 @@ export const documents = {
   preparedBy: 'Prepared by',
   preparedFor: 'Prepared for',
   license: 'License {{licenseNumber}}',
-  page: 'Page {{number}} of {{pageCount}}',
+  page: 'Page {{pageNumber}} of {{pageCount}}',
   madeWith: 'Made with Joistwright',
   failureSummary_one: '1 check fails: {{titles}}.',
   failureSummary_other: '{{count}} checks fail: {{titles}}.',

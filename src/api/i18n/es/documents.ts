@@ -6,7 +6,7 @@ export const documents: typeof english = {
   preparedBy: 'Preparado por',
   preparedFor: 'Preparado para',
   license: 'Licencia {{licenseNumber}}',
-  page: 'Página {{number}} de {{pageCount}}',
+  page: 'Página {{pageNumber}} de {{pageCount}}',
   madeWith: 'Hecho con Joistwright',
   failureSummary_one: '1 revisión no cumple: {{titles}}.',
   failureSummary_other: '{{count}} revisiones no cumplen: {{titles}}.',

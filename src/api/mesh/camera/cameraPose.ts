@@ -30,7 +30,7 @@ export interface CameraPose extends ViewDirection {
   viewHeightMm: number;
 }
 
-export interface CameraAxes {
+interface CameraAxes {
   right: Vector3;
   up: Vector3;
   /** From the target toward the eye. */

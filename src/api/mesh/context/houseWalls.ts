@@ -4,7 +4,7 @@ import { getSignedDistance, type Segment } from '../../geometry/segment';
 import type { Section } from '../../project/sectionSchema';
 
 /** An edge of a section that lies against the house. */
-export interface HouseEdge extends Segment {
+interface HouseEdge extends Segment {
   direction: Point;
   elevationMm: number;
 }

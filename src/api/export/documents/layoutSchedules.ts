@@ -1,24 +1,14 @@
 // A plan leaves out a label that has no room, so these tables carry every mark and position.
-import { findMinBy, groupBy } from '../../collections';
+import { findMinBy } from '../../collections';
 import type { DrawingSource } from '../../drawing/drawing';
-import { listSectionMembers } from '../../drawing/memberNotes';
-import { findNearestEdge } from '../../drawing/sectionEdges';
 import {
   findFrameDiagonal,
-  getPositionKey,
   listBaselines,
   listMarkedCorners,
-  listMarkedEdges,
   listMarkedFootings,
   measureOffsets,
-  type Baseline,
-  type MarkedEdge,
 } from '../../drawing/siteLayout';
-import { getDistance, interpolatePoints, type Point } from '../../geometry/point';
-import { getRingSegments } from '../../geometry/polygon';
-import { getSegmentLength } from '../../geometry/segment';
-import type { GuardRun } from '../../model/guards/guardRun';
-import type { StairLayout } from '../../model/stairs/stairLayout';
+import { getDistance, type Point } from '../../geometry/point';
 import { MM_PER_FOOT } from '../../units/conversion';
 import { formatLength, formatShortLength } from '../../units/formatLength';
 import { formatLoad } from '../../units/formatLoad';
@@ -26,12 +16,12 @@ import { isAtMost } from '../../units/tolerance';
 import { listColumnTitles } from '../columnTitles';
 import { createHeading, type PageBlock, type PageColumn } from '../pdf/blocks';
 import { createTable, type PdfTableRow } from '../pdf/table';
-import { getStairName, joinPhrases, listLevelName } from './documentContext';
+import { formatEnds } from './phrases';
 
 /** A pocket tape reads in inches. A layout that needs a longer one is given in feet and inches. */
 const POCKET_TAPE_LENGTH_MM = 30 * MM_PER_FOOT;
 
-export function describeBaselines(source: DrawingSource): string {
+function describeBaselines(source: DrawingSource): string {
   const { project, t } = source;
   const corners = listMarkedCorners(project.sections);
   const getCornerMark = (point: Point): string =>
@@ -92,11 +82,6 @@ export function createLayoutSchedule(source: DrawingSource, column: PageColumn):
   ];
 }
 
-/** `A–B` or `C1–C2`. */
-export function formatEnds({ startMark, endMark }: Baseline | MarkedEdge): string {
-  return `${startMark}–${endMark}`;
-}
-
 export function createFootingSchedule(source: DrawingSource, column: PageColumn): PageBlock[] {
   const { project, model, t } = source;
   const { units } = project;
@@ -119,79 +104,6 @@ export function createFootingSchedule(source: DrawingSource, column: PageColumn)
     ...createTable(column, {
       titles: listColumnTitles(t, ['mark', 'along', 'out', 'diameter', 'depth', 'load']),
       numericColumns: [1, 2, 3, 4, 5],
-      rows,
-    }),
-  ];
-}
-
-export function createEdgeSchedule(source: DrawingSource, column: PageColumn): PageBlock[] {
-  const { project, model, t } = source;
-  const rows = listMarkedEdges(project.sections).map((edge) => {
-    const isOnEdge = ({ sectionId, edgeId }: GuardRun | StairLayout): boolean =>
-      sectionId === edge.sectionId && edgeId === edge.id;
-    const notes = [
-      ...listLevelName(source, edge.sectionId),
-      ...(edge.isHouseEdge ? [t('drawing.house')] : []),
-      ...(model.guardRuns.some(isOnEdge) ? [t('stairs.guards.title')] : []),
-      ...model.stairs
-        .filter(isOnEdge)
-        .map(
-          (stair) =>
-            `${getStairName(source, stair.stairId)}: ${describeStairOffset(source, stair, edge)}`,
-        ),
-    ];
-    return {
-      cells: [formatEnds(edge), formatLength(edge.lengthMm, project.units), joinPhrases(notes)],
-    };
-  });
-  return [
-    createHeading(column, t('documents.schedules.edges')),
-    ...createTable(column, { titles: listColumnTitles(t, ['edge', 'length', 'notes']), rows }),
-  ];
-}
-
-function describeStairOffset(
-  { project, t }: DrawingSource,
-  { offsetMm }: StairLayout,
-  { startMark }: MarkedEdge,
-): string {
-  return t('documents.schedules.stairOffset', {
-    offset: formatLength(offsetMm, project.units),
-    corner: startMark,
-  });
-}
-
-export function createBeamSchedule(
-  { project, model, t }: DrawingSource,
-  column: PageColumn,
-): PageBlock[] {
-  const { units } = project;
-  const marksByPosition = new Map(
-    listMarkedFootings(model).map(({ centerMm, mark }) => [getPositionKey(centerMm), mark]),
-  );
-  const rows = model.frames.flatMap(({ beamLines }, index) => {
-    const piecesByBeam = groupBy(
-      listSectionMembers(model, project.sections[index], 'beam'),
-      ({ startMm, endMm }) => findNearestEdge(beamLines, interpolatePoints(startMm, endMm, 0.5)),
-    );
-    return beamLines.map((beam) => {
-      const spansMm = getRingSegments(beam.postCenters).slice(0, -1).map(getSegmentLength);
-      const pieces = [...groupBy(piecesByBeam.get(beam) ?? [], ({ mark }) => mark)];
-      return {
-        cells: [
-          beam.postCenters.map((center) => marksByPosition.get(getPositionKey(center))).join(', '),
-          pieces.map(([mark, { length }]) => `${length} × ${mark}`).join(', '),
-          formatLength(getSegmentLength(beam), units),
-          formatLength(Math.max(0, ...spansMm), units),
-        ],
-      };
-    });
-  });
-  return [
-    createHeading(column, t('documents.schedules.beams'), t('documents.schedules.beamsNote')),
-    ...createTable(column, {
-      titles: listColumnTitles(t, ['bearsOn', 'pieces', 'length', 'maxSpan']),
-      numericColumns: [2, 3],
       rows,
     }),
   ];
