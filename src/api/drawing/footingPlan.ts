@@ -1,5 +1,14 @@
-import { addPoints, getDirection, getNormal, subtractPoints } from '../geometry/point';
+import {
+  addPoints,
+  getDirection,
+  getDistance,
+  getNormal,
+  subtractPoints,
+  type Point,
+} from '../geometry/point';
 import { getBounds, getRings } from '../geometry/polygon';
+import { getDistanceToSegment, intersectLines, type Segment } from '../geometry/segment';
+import type { FrameLayout } from '../model/framing/frame';
 import type { Section } from '../project/sectionSchema';
 import { isAtMost } from '../units/tolerance';
 import {
@@ -23,6 +32,8 @@ import {
 import { createPadLayer } from './stairSymbols';
 
 const DATUM_RADIUS_MM = 45;
+/** More than a ledger's thickness, or than a post's offset from its beam's centerline. */
+const MAX_SITE_LINE_OFFSET_MM = 100;
 
 function createCornerLabels(sections: readonly Section[]): Label[] {
   return listMarkedCorners(sections).map(({ mark, point, outward }) => ({
@@ -64,6 +75,37 @@ function createDatumLabels({ start, end, startMark, endMark, isLedger }: Baselin
   ].map((label) => ({ ...label, standoffMm: DATUM_RADIUS_MM }));
 }
 
+/**
+ * A joist spans from the ledger's face to a beam's center, but a footing is set out from the wall
+ * to its own center, which can be inside an edge beam's.
+ */
+function alignBaysWithSite(frame: FrameLayout): FrameLayout {
+  const bearings = [
+    ...(frame.ledger?.lines ?? []).map((line) => ({ line, siteLine: line })),
+    ...frame.beamLines.map((line) => ({
+      line,
+      siteLine: { start: line.postCenters[0], end: line.postCenters[line.postCenters.length - 1] },
+    })),
+  ];
+  function alignPoint(point: Point, bay: Segment): Point {
+    const isNear = (distanceMm: number): boolean => distanceMm < MAX_SITE_LINE_OFFSET_MM;
+    return (
+      bearings
+        .filter(({ line }) => isNear(getDistanceToSegment(point, line)))
+        .map(({ siteLine }) => intersectLines(bay, siteLine))
+        .find((crossing) => crossing && isNear(getDistance(crossing, point))) ?? point
+    );
+  }
+  const zones = frame.zones.map((zone) => ({
+    ...zone,
+    governingJoistBays: zone.governingJoistBays.map((bay) => ({
+      start: alignPoint(bay.start, bay),
+      end: alignPoint(bay.end, bay),
+    })),
+  }));
+  return { ...frame, zones };
+}
+
 /** The footings and posts from above, with the baselines and corners that locate them. */
 export function drawFootingPlan(source: DrawingSource): Drawing {
   const { project, model, t } = source;
@@ -92,7 +134,10 @@ export function drawFootingPlan(source: DrawingSource): Drawing {
           .map((center) => ({ center, radiusMm: DATUM_RADIUS_MM })),
       }),
     ],
-    dimensions: createFramingPlanDimensions(source),
+    dimensions: createFramingPlanDimensions({
+      ...source,
+      model: { ...model, frames: model.frames.map(alignBaysWithSite) },
+    }),
     labels: [
       ...baselines.flatMap(createDatumLabels),
       ...createFootingLabels(source, footings),

@@ -1,15 +1,19 @@
 // How plans, details and quotes name a section's members.
+import { findMinBy } from '../collections';
+import { getDistance } from '../geometry/point';
 import type { DeckModel } from '../model/deckModel';
-import type { Footing } from '../model/footing';
+import { PIER_DIAMETER_MM, type Footing } from '../model/footing';
 import type { FrameLayout } from '../model/framing/frame';
 import type { Member, MemberType } from '../model/member';
 import type { Section } from '../project/sectionSchema';
 import { MM_PER_INCH } from '../units/conversion';
 import { formatLength, formatShortLength } from '../units/formatLength';
+import { isAtLeast } from '../units/tolerance';
 import type { DrawingSource } from './drawing';
+import { listMarkedFootings } from './siteLayout';
 
 export function describeJoists({ project, t }: DrawingSource, { structure }: Section): string {
-  return t('drawing.details.joists', {
+  return t('documents.details.joists', {
     size: structure.joistSize,
     spacing: formatShortLength(structure.joistSpacingIn * MM_PER_INCH, project.units),
   });
@@ -20,9 +24,9 @@ export function describeBeam(
   { structure }: Section,
   { beamStyle }: FrameLayout,
 ): string {
-  return t(`drawing.details.beams.${beamStyle}`, {
+  return t(`documents.details.beams.${beamStyle}`, {
     size: structure.beamSize,
-    plyCount: structure.beamPlyCount,
+    count: structure.beamPlyCount,
   });
 }
 
@@ -34,7 +38,14 @@ export function describeFooting(
   const [diameter, thickness, depth] = [diameterMm, thicknessMm, depthMm].map((lengthMm) =>
     formatShortLength(lengthMm, project.units),
   );
-  return t('drawing.details.footing', { count, diameter, thickness, depth });
+  return t('documents.details.footing', { count, diameter, thickness, depth });
+}
+
+export function describePier({ project, t }: DrawingSource, { pierTopMm }: Footing): string {
+  return t(`documents.details.pier.${isAtLeast(pierTopMm, 0) ? 'aboveGrade' : 'belowGrade'}`, {
+    diameter: formatShortLength(PIER_DIAMETER_MM, project.units),
+    height: formatShortLength(Math.abs(pierTopMm), project.units),
+  });
 }
 
 /** The section's own members of one type, without those of its stairs. */
@@ -49,13 +60,29 @@ export function listSectionMembers(
   );
 }
 
+/** On a plan, a brace under a beam is hidden, so its post is named by its footing. */
+function listBracedFootingMarks(model: DeckModel, braces: readonly Member[]): string[] {
+  const footings = listMarkedFootings(model);
+  const bracedFootings = new Set(
+    braces.map(({ startMm }) =>
+      findMinBy(footings, ({ centerMm }) => getDistance(centerMm, startMm)),
+    ),
+  );
+  return footings.filter((footing) => bracedFootings.has(footing)).map(({ mark }) => mark);
+}
+
 export function describePosts({ project, model, t }: DrawingSource, section: Section): string {
   const post = listSectionMembers(model, section, 'post').at(0);
-  if (!post) return t('drawing.details.noPosts');
-  const brace = listSectionMembers(model, section, 'brace').at(0);
-  const posts = t('drawing.details.posts', {
+  if (!post) return t('documents.details.noPosts');
+  const braces = listSectionMembers(model, section, 'brace');
+  const posts = t('documents.details.posts', {
     size: post.size,
     length: formatLength(post.lengthMm, project.units),
   });
-  return brace ? t('drawing.details.bracedPosts', { posts, size: brace.size }) : posts;
+  if (braces.length === 0) return posts;
+  return t('documents.details.bracedPosts', {
+    posts,
+    size: braces[0].size,
+    footingMarks: listBracedFootingMarks(model, braces).join(', '),
+  });
 }

@@ -14,6 +14,11 @@ test('a footing has its mark on the framing plan, its diameter and its depth', (
   });
 });
 
+test('a stair footing has its mark on the footing plan', () => {
+  const part = { kind: 'footing', footing: model.stairs[0].footings[1] };
+  expect(describePart(part, model, createI18n('en').t, 'imperial').mark).toBe('SF2');
+});
+
 test('a landing pad has its size and no mark', () => {
   const outline = [
     { x: 0, y: 0 },

@@ -1,4 +1,4 @@
-import { getFootingMark } from '../drawing/framingLabels';
+import { listMarkedFootings } from '../drawing/siteLayout';
 import { buildCutList } from '../estimate/cutList';
 import { describeCuts, describeProduct } from '../estimate/labels';
 import { getDistance } from '../geometry/point';
@@ -33,10 +33,9 @@ export function describePart(
       };
     }
     case 'footing': {
-      const { diameterMm, thicknessMm, depthMm } = part.footing;
-      const index = model.footings.indexOf(part.footing);
+      const { id, diameterMm, thicknessMm, depthMm } = part.footing;
       return {
-        mark: index < 0 ? null : getFootingMark(index),
+        mark: listMarkedFootings(model).find((footing) => footing.id === id)?.mark ?? null,
         title: t('viewer.footing', { diameter: formatShortLength(diameterMm, units) }),
         details: [
           t('viewer.thickness', { thickness: formatShortLength(thicknessMm, units) }),

@@ -1,7 +1,6 @@
-import { PIER_DIAMETER_MM, POST_BASE_HEIGHT_MM, type Footing } from '../../model/footing';
+import { POST_BASE_HEIGHT_MM, type Footing } from '../../model/footing';
 import type { FrameLayout } from '../../model/framing/frame';
 import type { Section } from '../../project/sectionSchema';
-import { formatShortLength } from '../../units/formatLength';
 import { DOWN, RIGHT } from '../dimensions';
 import { createLayer, type DrawingSource } from '../drawing';
 import { getFootingProfile } from '../elevation';
@@ -9,6 +8,7 @@ import {
   describeBeam,
   describeFooting,
   describeJoists,
+  describePier,
   describePosts,
   listSectionMembers,
 } from '../memberNotes';
@@ -98,11 +98,11 @@ export function drawFootingDetail(
     ),
   ];
   const postCallouts = [
-    createCallout(postFaceIn, beamBottomIn, t('drawing.details.postCap')),
+    createCallout(postFaceIn, beamBottomIn, t('documents.details.postCap')),
     createCallout(postFaceIn, (postBottomIn + beamBottomIn) / 2, describePosts(source, section)),
   ];
   return createDetail(
-    t('drawing.details.titles.footing'),
+    t('documents.details.titles.footing'),
     layers,
     [
       ...createHeightDimensions(-edgeIn, [deckTopIn, 0, baseBottomIn], units),
@@ -118,7 +118,9 @@ export function drawFootingDetail(
       createCallout(
         connectorEndIn,
         joistBottomIn + 2,
-        isFlush ? t('drawing.details.hanger', { size: joistSize }) : t('drawing.details.joistTie'),
+        isFlush
+          ? t('documents.details.hanger', { size: joistSize })
+          : t('documents.details.joistTie'),
       ),
       createCallout(
         beamFaceIn - 1,
@@ -129,13 +131,9 @@ export function drawFootingDetail(
       createCallout(
         postFaceIn,
         postBottomIn,
-        t(hasPost ? 'drawing.details.postBase' : 'drawing.details.noPosts'),
+        t(hasPost ? 'documents.details.postBase' : 'documents.details.noPosts'),
       ),
-      createCallout(
-        postFaceIn,
-        (pierTopIn + baseTopIn) / 2,
-        t('drawing.details.pier', { diameter: formatShortLength(PIER_DIAMETER_MM, units) }),
-      ),
+      createCallout(postFaceIn, (pierTopIn + baseTopIn) / 2, describePier(source, footing)),
       createCallout(radiusIn - 1, (baseTopIn + baseBottomIn) / 2, describeFooting(source, footing)),
     ],
   );

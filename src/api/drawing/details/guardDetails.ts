@@ -88,7 +88,7 @@ export function drawGuardPostDetail(
     rim[1] - BOLT_EDGE_DISTANCE_IN,
   ];
   return createDetail(
-    t('drawing.details.titles.guardPost'),
+    t('documents.details.titles.guardPost'),
     [
       createBoxLayer('joist', [0, JOIST_END_IN], rim),
       createBoxLayer('beam', [0, LUMBER_THICKNESS_IN], rim),
@@ -113,18 +113,20 @@ export function drawGuardPostDetail(
       createCallout(
         postBackIn,
         cap[1] - 1,
-        t('drawing.details.guardLoad', { load: formatLoad(GUARD_LOAD_LB, units) }),
+        t('documents.details.guardLoad', { load: formatLoad(GUARD_LOAD_LB, units) }),
       ),
       createCallout(
         postBackIn - 1,
         cap[1] / 2,
-        t('drawing.details.guardPost', { spacing: formatLength(MAX_GUARD_POST_SPACING_MM, units) }),
+        t('documents.details.guardPost', {
+          spacing: formatLength(MAX_GUARD_POST_SPACING_MM, units),
+        }),
       ),
-      createCallout(postBackIn + TIE_LENGTH_IN, upperBoltIn, t('drawing.details.guardTie')),
+      createCallout(postBackIn + TIE_LENGTH_IN, upperBoltIn, t('documents.details.guardTie')),
       createCallout(
         postBackIn + 1,
         lowerBoltIn,
-        t('drawing.details.guardBolts', { size: section.structure.joistSize }),
+        t('documents.details.guardBolts', { size: section.structure.joistSize }),
       ),
     ],
   );
@@ -146,7 +148,7 @@ export function drawGuardBayDetail(
   const balusterMarksIn = bay.balusterMarksMm.map(convertToInches);
   const sphere = formatShortLength(GUARD_SPHERE_MM, units);
   return createDetail(
-    t('drawing.details.titles.guardBay'),
+    t('documents.details.titles.guardBay'),
     [
       createBoxLayer('rim', ends, rim),
       createBoxLayer('stair', ends, boards),
@@ -169,16 +171,16 @@ export function drawGuardBayDetail(
       ),
     ],
     [
-      createCallout(openingIn - 1, topRail[0] + 1, t('drawing.details.rails')),
+      createCallout(openingIn - 1, topRail[0] + 1, t('documents.details.rails')),
       createCallout(
         Math.max(...balusterMarksIn) + 1,
         cap[1] / 2,
-        t('drawing.details.balusters', { gap: formatShortLength(bay.gapMm, units), sphere }),
+        t('documents.details.balusters', { gap: formatShortLength(bay.gapMm, units), sphere }),
       ),
       createCallout(
         openingIn - 1,
         bottomRail[0],
-        t('drawing.details.bottomGap', {
+        t('documents.details.bottomGap', {
           gap: formatShortLength(bottomRail[0] * MM_PER_INCH, units),
         }),
       ),

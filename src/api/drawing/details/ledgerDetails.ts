@@ -69,10 +69,10 @@ export function describeLedgerFasteners(
   { fastenerSpacingMm }: LedgerLayout,
 ): string {
   const { site, units } = project;
-  if (site.houseWallType === 'concrete') return t('drawing.details.concreteAnchors');
+  if (site.houseWallType === 'concrete') return t('documents.details.concreteAnchors');
   if (site.houseWallType !== 'wood_band_joist' || fastenerSpacingMm === null)
-    return t('drawing.details.engineeredFasteners');
-  return t(`drawing.details.fasteners.${structure.ledgerFastener}`, {
+    return t('documents.details.engineeredFasteners');
+  return t(`documents.details.fasteners.${structure.ledgerFastener}`, {
     spacing: formatShortLength(fastenerSpacingMm, units),
   });
 }
@@ -121,7 +121,7 @@ export function drawLedgerSection(
     ),
   ];
   return createDetail(
-    t('drawing.details.titles.ledger'),
+    t('documents.details.titles.ledger'),
     [
       ...createWallLayers(isFramed, bottomIn),
       createBoxLayer('joist', [faceIn, JOIST_END_IN], [joistBottomIn, 0]),
@@ -141,18 +141,22 @@ export function drawLedgerSection(
     ],
     createHeightDimensions(WALL_BACK_IN, [0, bottomIn], units),
     [
-      createCallout(0, FLASHING_TOP_IN, t('drawing.details.flashing')),
-      createCallout(-SHEATHING_IN, WALL_TOP_IN - 1, t(`checks.ledger_wall.${site.houseWallType}`)),
+      createCallout(0, FLASHING_TOP_IN, t('documents.details.flashing')),
+      createCallout(
+        BAND_BACK_IN + faceIn / 2,
+        HOUSE_FLOOR_IN / 2,
+        t(`checks.ledger_wall.${site.houseWallType}`),
+      ),
       createCallout(JOIST_END_IN - 1, -1, describeJoists(source, section)),
       createCallout(
         faceIn / 2,
         rowHeightsIn[0],
-        `${t('drawing.details.ledger', { size: ledger.size })} ${describeLedgerFasteners(source, section, ledger)}`,
+        `${t('documents.details.ledger', { size: ledger.size })} ${describeLedgerFasteners(source, section, ledger)}`,
       ),
       createCallout(
         HANGER_END_IN,
         joistBottomIn + 1,
-        t('drawing.details.hanger', { size: section.structure.joistSize }),
+        t('documents.details.hanger', { size: section.structure.joistSize }),
       ),
       createCallout(TIE_END_IN, tieHeightIn, describeLateralTies(source)),
     ],
@@ -160,7 +164,7 @@ export function drawLedgerSection(
 }
 
 export function describeLateralTies({ project, t }: DrawingSource): string {
-  return t('drawing.details.lateralTies', {
+  return t('documents.details.lateralTies', {
     tieCount: LATERAL_TIE_COUNT,
     load: formatLoad(LATERAL_TIE_LOAD_LB, project.units),
   });
@@ -194,7 +198,7 @@ export function drawLedgerPattern(
     ]),
   ) as Record<keyof typeof FASTENER_PLACEMENT_IN, string>;
   return createDetail(
-    t('drawing.details.titles.ledgerPattern'),
+    t('documents.details.titles.ledgerPattern'),
     [
       createBoxLayer('rim', [0, thirdIn + firstIn], [bottomIn, 0]),
       createLayer('hardware', {
@@ -211,7 +215,11 @@ export function drawLedgerPattern(
     ],
     [
       createCallout(thirdIn, topRowIn, describeLedgerFasteners(source, section, ledger)),
-      createCallout(thirdIn + firstIn, bottomRowIn, t('drawing.details.fastenerPlacement', limits)),
+      createCallout(
+        thirdIn + firstIn,
+        bottomRowIn,
+        t('documents.details.fastenerPlacement', limits),
+      ),
     ],
   );
 }

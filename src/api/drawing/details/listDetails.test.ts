@@ -16,8 +16,8 @@ test('an attached deck with a guard and a stair has every detail', () => {
   expect(listTitles({ heightIn: 60, stairEdgeIndex: 2 })).toEqual([
     'Ledger at the house',
     'Ledger fastener pattern',
-    'Guard post',
-    'Guard openings',
+    'Railing (guard) post',
+    'Railing (guard) openings',
     'Footing, post and beam',
     'Stair 1 profile',
   ]);
@@ -30,7 +30,7 @@ test('a low freestanding deck has only a footing detail', () => {
 test('levels of different heights have a footing detail each', () => {
   expect(
     listTitles({ shapeType: 'multi_level' }).filter((title) => title.startsWith('Footing')),
-  ).toEqual(['Footing, post and beam · Level 1', 'Footing, post and beam · Level 2']);
+  ).toEqual(['Footing, post and beam, level 1', 'Footing, post and beam, level 2']);
 });
 
 test('a deck too low for posts shows a flush beam in a base', () => {
@@ -51,4 +51,15 @@ test.each([
   expect(getCalloutText({ ...source, project, model: buildDeckModel(project) })).toContain(
     expected,
   );
+});
+
+test('braced posts are named by their footings', () => {
+  expect(getCalloutText(createDrawingSource({ heightIn: 60 }))).toContain('knee braces at F1, F3');
+});
+
+test.each([
+  [36, 'top 2" above grade'],
+  [8, 'top 3 1/4" below the existing grade'],
+])('the pier of a deck %d in high has its %s', (heightIn, expected) => {
+  expect(getCalloutText(createDrawingSource({ heightIn }))).toContain(expected);
 });

@@ -46,7 +46,7 @@ export function listDetails(source: DrawingSource): Detail[] {
     (group) => {
       const { detail } = group[0];
       if (project.sections.length === 1) return detail;
-      const title = t('drawing.details.levelTitle', {
+      const title = t('documents.details.levelTitle', {
         title: detail.drawing.title,
         count: group.length,
         numbers: group.map(({ number }) => number).join(', '),

@@ -12,7 +12,7 @@ import { RIGHT } from '../dimensions';
 import { createLayer, type DrawingSource } from '../drawing';
 import { getFootingProfile } from '../elevation';
 import { createMemberLayers, type LayerOrder } from '../memberLayers';
-import { describeFooting } from '../memberNotes';
+import { describeFooting, describePier } from '../memberNotes';
 import { drawStairProfile, getProfileAxes, getSideSilhouette } from '../stairProfile';
 import { createDetail, type Callout, type Detail } from './detail';
 
@@ -33,7 +33,7 @@ export function describeFlight({ project, t }: DrawingSource, stair: StairLayout
     stair.treadMm,
     stair.nosingMm,
   ].map((lengthMm) => formatShortLength(lengthMm, project.units));
-  return t('drawing.details.flight', { count: stair.riserCount, width, riser, tread, nosing });
+  return t('documents.details.flight', { count: stair.riserCount, width, riser, tread, nosing });
 }
 
 export function describeLandingPad(
@@ -43,7 +43,7 @@ export function describeLandingPad(
   const [length, width] = getRingSegments(outline).map((side) =>
     formatLength(getSegmentLength(side), project.units),
   );
-  return t('drawing.details.landingPad', {
+  return t('documents.details.landingPad', {
     length,
     width,
     thickness: formatShortLength(thicknessMm, project.units),
@@ -76,14 +76,14 @@ export function drawStairDetail(source: DrawingSource, stair: StairLayout): Deta
   const callouts = [
     ...createMemberCallout(
       'handrail',
-      t('drawing.details.handrail', {
+      t('documents.details.handrail', {
         min: formatSize(HANDRAIL_HEIGHT_RANGE_MM.min),
         max: formatSize(HANDRAIL_HEIGHT_RANGE_MM.max),
       }),
     ),
     ...createMemberCallout(
       'baluster',
-      t('drawing.details.stairGuard', {
+      t('documents.details.stairGuard', {
         sphere: formatSize(STAIR_GUARD_SPHERE_MM),
         triangle: formatSize(STAIR_TRIANGLE_SPHERE_MM),
       }),
@@ -91,20 +91,20 @@ export function drawStairDetail(source: DrawingSource, stair: StairLayout): Deta
     ...(stringer
       ? createMemberCallout(
           'stringer',
-          t('drawing.details.stringers', {
+          t('documents.details.stringers', {
             stringerCount: stringer.count,
             throat: formatSize(stringer.throatMm),
           }),
         )
       : []),
-    ...stair.footings
-      .slice(0, 1)
-      .flatMap((footing) =>
-        createMemberCallout(
-          'stair_post',
-          `${t('drawing.details.stairPosts', { size: footing.postSize })} ${describeFooting(source, footing)}`,
-        ),
-      ),
+    ...stair.footings.slice(0, 1).map((footing) => ({
+      anchor: { x: getLocalPoint(axes, footing.centerMm).x, y: footing.depthMm / 2 },
+      text: [
+        t('documents.details.stairPosts', { size: footing.postSize }),
+        describePier(source, footing),
+        describeFooting(source, footing),
+      ].join('. '),
+    })),
     {
       anchor: { x: stair.totalRunMm, y: -stair.bottomMm - stair.riserMm },
       text: describeFlight(source, stair),

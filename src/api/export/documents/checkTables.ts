@@ -5,35 +5,53 @@ import { listColumnTitles } from '../columnTitles';
 import { listFailedChecks } from '../failures';
 import { createHeading, PDF_FONTS, type PageBlock, type PageColumn } from '../pdf/blocks';
 import { createTable, type PdfTableRow } from '../pdf/table';
-import { getStairName, joinPhrases, listLevelName } from './phrases';
+import { formatSectionLabel, formatStairLabel } from './phrases';
 
 function getCheckName(source: DrawingSource, { code, sectionId, stairId }: Check): string {
-  const scope =
-    stairId === undefined ? listLevelName(source, sectionId) : [getStairName(source, stairId)];
-  return joinPhrases([source.t(`checks.${code}.title`), ...scope]);
+  const title = source.t(`checks.${code}.title`);
+  return stairId === undefined
+    ? formatSectionLabel(source, title, sectionId)
+    : formatStairLabel(source, title, stairId);
 }
 
-/** The full list that each page's footer summarizes; empty when no check fails. */
-export function createFailureList(source: DrawingSource, column: PageColumn): PageBlock[] {
-  const { project, model, t } = source;
-  const rows = listFailedChecks(model).map((check) => ({
+function createFindingList(
+  source: DrawingSource,
+  column: PageColumn,
+  heading: PageBlock,
+  checks: readonly Check[],
+): PageBlock[] {
+  const { project, t } = source;
+  if (checks.length === 0) return [];
+  const rows = checks.map((check) => ({
     cells: [
       getCheckName(source, check),
       describeCheck(check, t, project.units).message,
       describeCheckSource(check, t),
     ],
   }));
-  if (rows.length === 0) return [];
-  return [
-    createHeading(column, t('documents.failures'), t('documents.failuresNote'), {
-      ...PDF_FONTS.heading,
-      color: 'fail',
-    }),
-    ...createTable(column, {
-      titles: listColumnTitles(t, ['check', 'finding', 'codeSection']),
-      rows,
-    }),
-  ];
+  const titles = listColumnTitles(t, ['check', 'finding', 'codeSection']);
+  return [heading, ...createTable(column, { titles, rows })];
+}
+
+/** The full list that each page's footer summarizes; empty when no check fails. */
+export function createFailureList(source: DrawingSource, column: PageColumn): PageBlock[] {
+  const { model, t } = source;
+  const heading = createHeading(column, t('documents.failures'), t('documents.failuresNote'), {
+    ...PDF_FONTS.heading,
+    color: 'fail',
+  });
+  return createFindingList(source, column, heading, listFailedChecks(model));
+}
+
+/** Some warnings are work for the crew, such as digging out under a low frame. */
+export function createWarningList(source: DrawingSource, column: PageColumn): PageBlock[] {
+  const warnings = source.model.checks.filter(({ status }) => status === 'warn');
+  return createFindingList(
+    source,
+    column,
+    createHeading(column, source.t('documents.warnings')),
+    warnings,
+  );
 }
 
 /** Every check, failures first. */
@@ -51,7 +69,7 @@ export function createCheckTable(source: DrawingSource, column: PageColumn): Pag
           ? t(`structure.checks.${check.comparison.bound}`, { allowable: allowable ?? '' })
           : '',
         describeCheckSource(check, t),
-        check.isEstimate ? `${message} (${t('structure.checks.estimate')})` : message,
+        check.isEstimate ? `${message} ${t('documents.estimateNote')}` : message,
       ],
     };
   });

@@ -57,6 +57,18 @@ describe('prices', () => {
     );
   });
 
+  test('two quotes with one total are identical, whatever their cost and margin', async () => {
+    const { cost } = await buildEstimate(project, buildDeckModel(project));
+    const [permit] = project.extraLines;
+    const projectAtCost = {
+      ...project,
+      priceList: { ...project.priceList, marginPercent: 0 },
+      extraLines: [{ ...permit, amountCents: permit.amountCents + cost.marginCents }],
+    };
+
+    expect(await renderHtml('quote', projectAtCost)).toBe(await renderHtml('quote', project));
+  });
+
   test.each(['permit', 'jobSite'])('the %s document has no amount', async (kind) => {
     expect(await renderHtml(kind, project)).not.toContain('$');
   });
@@ -99,15 +111,38 @@ describe.each(PDF_KINDS)('the %s document', (kind) => {
 });
 
 test.each([
-  ['the first footing', 'F1 A–B 12" 120" 120 5/8" 216 5/16"'],
-  ['the middle footing', 'F2 A–B 96" 120" 153 11/16" 153 11/16"'],
-  ['the last footing', 'F3 A–B 180" 120" 216 5/16" 120 5/8"'],
+  ['the first footing', 'F1 12" 120" 120 5/8" 216 5/16"'],
+  ['the middle footing', 'F2 96" 120" 153 11/16" 153 11/16"'],
+  ['the last footing', 'F3 180" 120" 216 5/16" 120 5/8"'],
   ['the frame diagonal', 'Frame diagonal, A to C3: 240"'],
   ['the first joist marks', 'From corner C1 3/4" (J1) 16" (J1) 32" (J1)'],
   ['the last joist marks', '176" (J1) 191 1/4" (J1)'],
   ['the top step', '8 60" 70" Deck'],
 ])('the worked take-off’s job-site pack gives %s', async (_, expected) => {
   expect(await renderAllText('jobSite', WORKED_TAKE_OFF)).toContain(expected);
+});
+
+test.each([
+  ['railings', 'Railing on both sides · Handrail'],
+  ['footings', 'Footings, stair\u00a01 2 concrete footings'],
+  ['landing', 'Landing, stair\u00a01 Concrete landing'],
+])('the quote’s scope includes the stair’s %s', async (_, expected) => {
+  expect(await renderAllText('quote', WORKED_TAKE_OFF)).toContain(expected);
+});
+
+test.each([
+  ['shared by all levels names none', 'Joists 2x8 joists at 16"'],
+  ['that differs names its level', `Height, level\u00a02 2'-3" above grade`],
+])('a fact %s', async (_, expected) => {
+  const project = createTestProject({ shapeType: 'multi_level' });
+
+  expect(await renderAllText('quote', project)).toContain(expected);
+});
+
+test('the job-site pack lists warnings', async () => {
+  expect(await renderAllText('jobSite', createTestProject({ heightIn: 12 }))).toMatch(
+    /Warnings .*Ground clearance/,
+  );
 });
 
 test('a deck too large for its labels still lists every footing and part', async () => {

@@ -1,12 +1,12 @@
+import { drawDeckPlan } from '../../drawing/deckPlan';
 import { addCornerLabels, drawFootingPlan } from '../../drawing/footingPlan';
 import { drawFramingPlan } from '../../drawing/framingPlan';
 import type { Estimate } from '../../estimate/estimate';
 import type { PrintJob } from '../../services';
-import { createHeading } from '../pdf/blocks';
 import { createFittedFigure } from '../pdf/figure';
 import { createFactTable } from '../pdf/table';
 import { createBeamSchedule } from './beamSchedule';
-import { createFailureList } from './checkTables';
+import { createFailureList, createWarningList } from './checkTables';
 import { createCuttingDiagrams } from './cuttingDiagrams';
 import type { DocumentContext } from './documentContext';
 import { createEdgeSchedule } from './edgeSchedule';
@@ -21,6 +21,9 @@ import {
   listSurfaceFacts,
 } from './specifications';
 
+/** Of a page's height. */
+const DECK_PLAN_SHARE = 0.55;
+
 /** What the crew builds from, in the order of the work. */
 export function renderJobSitePack(
   context: DocumentContext,
@@ -31,8 +34,8 @@ export function renderJobSitePack(
   return renderReport(context, t('exports.kinds.jobSite.title'), (page) => [
     createFittedFigure(page, drawFootingPlan(context), units, page.firstHeightPt),
     ...createFailureList(context, page),
-    createHeading(page, t('structure.posts.title')),
-    ...createFactTable(page, listFoundationFacts(context)),
+    ...createWarningList(context, page),
+    ...createFactTable(page, t('structure.posts.title'), listFoundationFacts(context)),
     ...createLayoutSchedule(context, page),
     createFittedFigure(
       page,
@@ -42,10 +45,17 @@ export function renderJobSitePack(
     ),
     ...createJoistMarkTables(context, page),
     ...createBeamSchedule(context, page),
-    createHeading(page, t('structure.framing')),
-    ...createFactTable(page, [...listFrameFacts(context), ...listConnectionFacts(context)]),
-    createHeading(page, t('documents.surfaces')),
-    ...createFactTable(page, listSurfaceFacts(context)),
+    ...createFactTable(page, t('structure.framing'), [
+      ...listFrameFacts(context),
+      ...listConnectionFacts(context),
+    ]),
+    createFittedFigure(
+      page,
+      addCornerLabels(drawDeckPlan(context), sections),
+      units,
+      DECK_PLAN_SHARE * page.heightPt,
+    ),
+    ...createFactTable(page, t('documents.surfaces'), listSurfaceFacts(context)),
     ...createEdgeSchedule(context, page),
     ...createStairMarkTables(context, page),
     ...createGuardMarkTables(context, page),

@@ -7,6 +7,7 @@ import {
   listMarkedCorners,
   listMarkedFootings,
   measureOffsets,
+  type Baseline,
 } from '../../drawing/siteLayout';
 import { getDistance, type Point } from '../../geometry/point';
 import { MM_PER_FOOT } from '../../units/conversion';
@@ -38,6 +39,15 @@ function describeBaselines(source: DrawingSource): string {
   return [...sentences, t('documents.layout.offsetNote')].join(' ');
 }
 
+/** `F1`, or `F1 (2A–2B)` where there are several baselines. */
+function formatPointName(mark: string, baseline: Baseline, baselines: readonly Baseline[]): string {
+  return baselines.length > 1 ? `${mark} (${formatEnds(baseline)})` : mark;
+}
+
+function getPointColumn(baselines: readonly Baseline[]): 'mark' | 'markAndBaseline' {
+  return baselines.length > 1 ? 'markAndBaseline' : 'mark';
+}
+
 /** Offsets and diagonals of every footing and corner. */
 export function createLayoutSchedule(source: DrawingSource, column: PageColumn): PageBlock[] {
   const { project, model, t } = source;
@@ -51,8 +61,7 @@ export function createLayoutSchedule(source: DrawingSource, column: PageColumn):
     const { baseline, alongMm, outMm, fromStartMm, fromEndMm } = measureOffsets(point, baselines);
     return {
       cells: [
-        mark,
-        formatEnds(baseline),
+        formatPointName(mark, baseline, baselines),
         ...[alongMm, outMm, fromStartMm, fromEndMm].map((lengthMm) => formatMark(lengthMm, units)),
       ],
     };
@@ -69,8 +78,14 @@ export function createLayoutSchedule(source: DrawingSource, column: PageColumn):
       `${describeBaselines(source)} ${t('documents.layout.diagonalNote')}`,
     ),
     ...createTable(column, {
-      titles: listColumnTitles(t, ['mark', 'baseline', 'along', 'out', 'fromStart', 'fromEnd']),
-      numericColumns: [2, 3, 4, 5],
+      titles: listColumnTitles(t, [
+        getPointColumn(baselines),
+        'along',
+        'out',
+        'fromStart',
+        'fromEnd',
+      ]),
+      numericColumns: [1, 2, 3, 4],
       rows: [
         { kind: 'group', cells: [t('documents.layout.footingCenters')] },
         ...listMarkedFootings(model).map(({ mark, centerMm }) => createRow(mark, centerMm)),
@@ -90,7 +105,7 @@ export function createFootingSchedule(source: DrawingSource, column: PageColumn)
     const { baseline, alongMm, outMm } = measureOffsets(centerMm, baselines);
     return {
       cells: [
-        baselines.length > 1 ? `${mark} (${baseline.startMark})` : mark,
+        formatPointName(mark, baseline, baselines),
         formatLength(alongMm, units),
         formatLength(outMm, units),
         formatShortLength(diameterMm, units),
@@ -102,7 +117,14 @@ export function createFootingSchedule(source: DrawingSource, column: PageColumn)
   return [
     createHeading(column, t('documents.schedules.footings'), describeBaselines(source)),
     ...createTable(column, {
-      titles: listColumnTitles(t, ['mark', 'along', 'out', 'diameter', 'depth', 'load']),
+      titles: listColumnTitles(t, [
+        getPointColumn(baselines),
+        'along',
+        'out',
+        'diameter',
+        'depth',
+        'load',
+      ]),
       numericColumns: [1, 2, 3, 4, 5],
       rows,
     }),

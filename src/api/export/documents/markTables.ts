@@ -115,7 +115,7 @@ export function createStairMarkTables(source: DrawingSource, column: PageColumn)
         ? [
             createHeading(
               column,
-              joinPhrases([name, t('stairs.guards.stairMarks')]),
+              joinPhrases([name, t('documents.marks.stairBalusters')]),
               t('stairs.guards.stairMarksNote'),
             ),
           ]
@@ -157,7 +157,7 @@ export function createGuardMarkTables(source: DrawingSource, column: PageColumn)
   });
   if (tables.length === 0) return [];
   return [
-    createHeading(column, t('documents.marks.guards'), t('stairs.guards.edgeMarksNote')),
+    createHeading(column, t('documents.marks.guards'), t('documents.marks.guardsNote')),
     ...tables,
   ];
 }

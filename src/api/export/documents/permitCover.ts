@@ -21,7 +21,8 @@ import {
 import { createFactTable, type Fact } from '../pdf/table';
 import type { DocumentContext } from './documentContext';
 import type { SheetArea } from './permitSheets';
-import { listDeckingFacts, listLumberFacts, listSectionFacts } from './specifications';
+import { listSectionFacts } from './sectionFacts';
+import { listDeckingFacts, listLumberFacts } from './specifications';
 import { getSheetNumber, type PermitSheet } from './titleBlock';
 
 /** Of the sheet's width, for the design criteria and the notes. */
@@ -87,11 +88,10 @@ export function createCoverSheet(
     createText(viewColumn, project.siteAddress),
   ]);
   const notes = stackBlocks([
-    createHeading(noteColumn, t('documents.permit.criteria')),
-    ...createFactTable(noteColumn, listDesignCriteria(context)),
-    createHeading(noteColumn, t('documents.permit.index')),
+    ...createFactTable(noteColumn, t('documents.permit.criteria'), listDesignCriteria(context)),
     ...createFactTable(
       noteColumn,
+      t('documents.permit.index'),
       listSheetIndex([title, ...otherSheets.map((sheet) => sheet.title)]),
     ),
     createHeading(noteColumn, t('documents.permit.notesTitle')),

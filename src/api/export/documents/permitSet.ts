@@ -4,8 +4,9 @@ import { addCornerLabels, drawFootingPlan } from '../../drawing/footingPlan';
 import { drawFramingPlan } from '../../drawing/framingPlan';
 import type { PrintJob } from '../../services';
 import { formatLength } from '../../units/formatLength';
-import { createHeading, GUTTER_PT } from '../pdf/blocks';
-import { paginateBlocks } from '../pdf/paginate';
+import { isGreaterThan } from '../../units/tolerance';
+import { GUTTER_PT } from '../pdf/blocks';
+import { condenseBlocks, paginateBlocks } from '../pdf/paginate';
 import { createPrintJob } from '../pdf/printJob';
 import { translateSvg } from '../pdf/svg';
 import { createFactTable, type Fact } from '../pdf/table';
@@ -20,15 +21,16 @@ import {
   createDetailSheets,
   createElevationSheets,
   createPlanSheets,
+  type PermitPlan,
   type SheetArea,
 } from './permitSheets';
 import { joinPhrases } from './phrases';
+import { listSectionFacts } from './sectionFacts';
 import {
   listConnectionFacts,
   listFoundationFacts,
   listFrameFacts,
   listLumberFacts,
-  listSectionFacts,
   listSurfaceFacts,
 } from './specifications';
 import { renderTitleBlocks, TITLE_BLOCK_WIDTH_PT, type PermitSheet } from './titleBlock';
@@ -48,38 +50,67 @@ function listSpanFacts(source: DrawingSource): Fact[] {
       const comparison = model.checks.find(
         (check) => check.code === code && check.sectionId === id,
       )?.comparison;
-      return comparison ? formatLength(comparison.actualMm, project.units) : null;
+      return comparison && isGreaterThan(comparison.actualMm, 0)
+        ? formatLength(comparison.actualMm, project.units)
+        : null;
     }),
   );
 }
 
+function describeFramingPlan({ model, t }: DrawingSource): string {
+  const note = t('documents.permit.framingNote');
+  return model.frames.some(({ ledger }) => ledger)
+    ? `${note} ${t('documents.permit.ledgerNote')}`
+    : note;
+}
+
+function listPlans(source: DrawingSource): PermitPlan[] {
+  const { t } = source;
+  return [
+    {
+      drawing: addCornerLabels(drawDeckPlan(source), source.project.sections),
+      createSchedules: (column) => [
+        ...createFactTable(column, t('documents.surfaces'), listSurfaceFacts(source)),
+        ...createEdgeSchedule(source, column),
+      ],
+    },
+    {
+      drawing: drawFootingPlan(source),
+      createSchedules: (column) => [
+        ...createFactTable(column, t('structure.posts.title'), listFoundationFacts(source)),
+        ...createFootingSchedule(source, column),
+      ],
+    },
+    {
+      drawing: drawFramingPlan(source),
+      createSchedules: (column) => [
+        ...createFactTable(
+          column,
+          t('structure.framing'),
+          [
+            ...listLumberFacts(source),
+            ...listFrameFacts(source),
+            ...listSpanFacts(source),
+            ...listConnectionFacts(source),
+          ],
+          describeFramingPlan(source),
+        ),
+        ...createBeamSchedule(source, column),
+      ],
+    },
+  ];
+}
+
 function createDrawingSheets(context: DocumentContext, area: SheetArea): PermitSheet[] {
   const { t } = context;
-  const { units, sections } = context.project;
   return [
-    ...createPlanSheets(area, addCornerLabels(drawDeckPlan(context), sections), units, (column) => [
-      createHeading(column, t('documents.surfaces')),
-      ...createFactTable(column, listSurfaceFacts(context)),
-      ...createEdgeSchedule(context, column),
-    ]),
-    ...createPlanSheets(area, drawFootingPlan(context), units, (column) => [
-      createHeading(column, t('structure.posts.title')),
-      ...createFactTable(column, listFoundationFacts(context)),
-      ...createFootingSchedule(context, column),
-    ]),
-    ...createPlanSheets(area, drawFramingPlan(context), units, (column) => [
-      createHeading(column, t('structure.framing'), t('documents.permit.framingNote')),
-      ...createFactTable(column, [
-        ...listLumberFacts(context),
-        ...listFrameFacts(context),
-        ...listSpanFacts(context),
-        ...listConnectionFacts(context),
-      ]),
-      ...createBeamSchedule(context, column),
-    ]),
+    ...createPlanSheets(context, area, listPlans(context)),
     ...createElevationSheets(context, area),
     ...createDetailSheets(context, area),
-    ...paginateBlocks(createCheckTable(context, area), area.heightPt).map((content) => ({
+    ...paginateBlocks(
+      condenseBlocks(createCheckTable(context, area), area.heightPt),
+      area.heightPt,
+    ).map((content) => ({
       title: t('structure.checks.title'),
       content,
     })),

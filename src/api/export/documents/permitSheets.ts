@@ -22,6 +22,11 @@ export interface SheetArea extends PageColumn {
   heightPt: number;
 }
 
+export interface PermitPlan {
+  drawing: Drawing;
+  createSchedules: (column: PageColumn) => PageBlock[];
+}
+
 const MIN_SCHEDULE_WIDTH_PT = 270;
 const MIN_DETAIL_WIDTH_PT = 480;
 const MAX_DETAIL_ROW_COUNT = 2;
@@ -30,36 +35,41 @@ function listPermitRatios(units: UnitSystem): number[] {
   return listScaleRatios(units, PERMIT_SCALE_RATIOS[units]);
 }
 
-/** A plan, with its schedules in the columns that it leaves free and on further sheets. */
+/** A sheet per plan. Schedules that do not fit beside their plans share the sheets that follow. */
 export function createPlanSheets(
+  { project, t }: DrawingSource,
   area: SheetArea,
-  drawing: Drawing,
-  units: UnitSystem,
-  createSchedules: (column: PageColumn) => PageBlock[],
+  plans: readonly PermitPlan[],
 ): PermitSheet[] {
+  const { units } = project;
   const { widthPt, heightPt, palette } = area;
-  const { title } = drawing;
-  const scaled = scaleDrawing(
-    drawing,
-    { width: widthPt, height: heightPt },
-    listPermitRatios(units),
-  );
+  const size = { width: widthPt, height: heightPt };
   const columnCount = Math.floor(widthPt / MIN_SCHEDULE_WIDTH_PT);
   const column = divideColumn(area, columnCount);
-  const schedules = paginateBlocks(createSchedules(column), heightPt);
   const narrowArea = { palette, widthPt: widthPt - column.widthPt - GUTTER_PT };
-  const { minX, maxX } = scaled.layout.bounds;
-  const hasFreeColumn = (maxX - minX) * getPointsPerModelMm(scaled.ratio) <= narrowArea.widthPt;
-  const content = hasFreeColumn
-    ? joinBlocks(narrowArea, [createFigure(narrowArea, scaled, units, heightPt), schedules[0]])
-    : createFigure(area, scaled, units, heightPt);
-  return [
-    { title, ratio: scaled.ratio, content },
-    ...splitIntoChunks(schedules.slice(hasFreeColumn ? 1 : 0), columnCount).map((columns) => ({
-      title,
-      content: joinBlocks(column, columns),
-    })),
-  ];
+  const planSheets: PermitSheet[] = [];
+  const remainingSchedules: PageBlock[] = [];
+  for (const { drawing, createSchedules } of plans) {
+    const scaled = scaleDrawing(drawing, size, listPermitRatios(units));
+    const schedules = paginateBlocks(createSchedules(column), heightPt);
+    const { minX, maxX } = scaled.layout.bounds;
+    const hasFreeColumn = (maxX - minX) * getPointsPerModelMm(scaled.ratio) <= narrowArea.widthPt;
+    const content = hasFreeColumn
+      ? joinBlocks(narrowArea, [createFigure(narrowArea, scaled, units, heightPt), schedules[0]])
+      : createFigure(area, scaled, units, heightPt);
+    planSheets.push({ title: drawing.title, ratio: scaled.ratio, content });
+    remainingSchedules.push(
+      ...schedules.slice(hasFreeColumn ? 1 : 0).map((block) => addSpaceBefore(block)),
+    );
+  }
+  const scheduleSheets = splitIntoChunks(
+    paginateBlocks(remainingSchedules, heightPt),
+    columnCount,
+  ).map((columns) => ({
+    title: t('documents.permit.schedules'),
+    content: joinBlocks(column, columns),
+  }));
+  return [...planSheets, ...scheduleSheets];
 }
 
 /** The elevations at one scale: on one sheet where they fit, and otherwise on one each. */

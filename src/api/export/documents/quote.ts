@@ -29,7 +29,7 @@ import { createFailureList } from './checkTables';
 import type { DocumentContext } from './documentContext';
 import { joinPhrases } from './phrases';
 import { renderReport, type ReportLayout } from './report';
-import { listFootingFacts, listFrameFacts, listSurfaceFacts } from './specifications';
+import { listConcreteFacts, listFrameFacts, listSurfaceFacts } from './specifications';
 
 /** All that the client is told of the estimate: no quantity, and no amount but the total. */
 interface Offer {
@@ -41,8 +41,8 @@ interface Offer {
 }
 
 /** Of a page's height. */
-const MIN_ISOMETRIC_SHARE = 0.33;
-const MIN_PLAN_SHARE = 0.42;
+const MIN_ISOMETRIC_SHARE = 0.25;
+const MIN_PLAN_SHARE = 0.33;
 const SEPARATE_PLAN_SHARE = 0.75;
 const SIGNATURE_SPACE_PT = 34;
 
@@ -131,11 +131,10 @@ function createOpeningBlocks(
   const { t } = context;
   const blocks = [
     createTotalPanel(context, page, total),
-    createHeading(page, t('documents.quote.scope')),
-    ...createFactTable(page, [
+    ...createFactTable(page, t('documents.quote.scope'), [
       ...listSurfaceFacts(context),
       ...listFrameFacts(context),
-      ...listFootingFacts(context),
+      ...listConcreteFacts(context),
       ...offer.extraLabels.map((label): Fact => [t('documents.quote.alsoIncluded'), label]),
     ]),
   ];

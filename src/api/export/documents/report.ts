@@ -54,7 +54,7 @@ function createLetterhead(context: DocumentContext, column: PageColumn, title: s
   const third = divideColumn(column, 3);
   const fields = [
     { caption: t('documents.preparedBy'), lines: listBusinessLines(context) },
-    { caption: t('documents.preparedFor'), lines: [project.clientName] },
+    { caption: t('documents.client'), lines: [project.clientName] },
     { caption: t('exports.siteAddress'), lines: [project.siteAddress] },
   ]
     .filter(({ lines }) => lines.some(Boolean))

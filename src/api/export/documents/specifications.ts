@@ -8,42 +8,32 @@ import {
   describeBeam,
   describeFooting,
   describeJoists,
+  describePier,
   describePosts,
 } from '../../drawing/memberNotes';
 import { describeProduct } from '../../estimate/labels';
 import { getSegmentLength } from '../../geometry/segment';
-import type { FrameLayout } from '../../model/framing/frame';
+import type { Footing } from '../../model/footing';
+import type { StairLayout } from '../../model/stairs/stairLayout';
 import type { Section } from '../../project/sectionSchema';
 import { formatArea } from '../../units/formatArea';
 import { formatLength, formatShortLength } from '../../units/formatLength';
 import type { Fact } from '../pdf/table';
-import { getStairName, joinPhrases, listLevelName } from './phrases';
+import { formatStairLabel, getStairName, joinPhrases } from './phrases';
+import { listFactPerSection, listSectionFacts } from './sectionFacts';
 
-/** One fact where every level reads the same, and otherwise one for each level that has it. */
-export function listSectionFacts(
-  source: DrawingSource,
-  label: string,
-  describeSection: (section: Section, frame: FrameLayout) => string | null,
-): Fact[] {
-  const { project, model, t } = source;
-  const values = project.sections.map((section, index) =>
-    describeSection(section, model.frames[index]),
-  );
-  if (values.length > 1 && values[0] !== null && new Set(values).size === 1)
-    return [[joinPhrases([label, t('documents.facts.eachLevel')]), values[0]]];
-  return values.flatMap((value, index): Fact[] =>
-    value === null
-      ? []
-      : [[joinPhrases([label, ...listLevelName(source, project.sections[index].id)]), value]],
-  );
-}
+const BOARD_DIRECTIONS = { 0: 'parallel', 45: 'diagonal', 90: 'perpendicular' } as const;
 
 function describeDecking({ project, t }: DrawingSource, { decking }: Section): string {
   const { boardMaterial: material, boardThickness: size, boardWidthMm: widthMm } = decking;
+  const hasHouse = project.sections.some(({ outline }) =>
+    outline.some(({ isHouseEdge }) => isHouseEdge),
+  );
+  const direction = hasHouse ? BOARD_DIRECTIONS[decking.boardAngleDeg] : 'noHouse';
   return joinPhrases([
     describeProduct({ kind: 'decking', material, size, widthMm }, t, project.units),
     t('documents.facts.boardLayout', {
-      angle: decking.boardAngleDeg,
+      direction: t(`documents.facts.boardDirections.${direction}`),
       gap: formatShortLength(decking.gapMm, project.units),
     }),
     t(`structure.decking.fastenings.${decking.fastening}`),
@@ -66,6 +56,19 @@ function describeGuards({ project, model, t }: DrawingSource, { id }: Section): 
   });
 }
 
+function describeStair(source: DrawingSource, stair: StairLayout): string {
+  const { model, t } = source;
+  const count = stair.guards.length;
+  const hasHandrail = model.members.some(
+    ({ type, stairId }) => type === 'handrail' && stairId === stair.stairId,
+  );
+  return joinPhrases([
+    describeFlight(source, stair),
+    ...(count > 0 ? [t('documents.facts.stairGuards', { count })] : []),
+    ...(hasHandrail ? [t('lumber.member.handrail')] : []),
+  ]);
+}
+
 /** What the client sees of the finished deck. */
 export function listSurfaceFacts(source: DrawingSource): Fact[] {
   const { project, model, t } = source;
@@ -80,14 +83,14 @@ export function listSurfaceFacts(source: DrawingSource): Fact[] {
       t('documents.facts.aboveGrade', { height: formatLength(elevationMm, units) }),
     ),
     ...listDeckingFacts(source),
-    ...listSectionFacts(
+    ...listFactPerSection(
       source,
       t('stairs.guards.title'),
       (section) => describeGuards(source, section) ?? t('documents.facts.none'),
     ),
     ...model.stairs.map((stair): Fact => [
       getStairName(source, stair.stairId),
-      describeFlight(source, stair),
+      describeStair(source, stair),
     ]),
   ];
 }
@@ -116,27 +119,42 @@ export function listFrameFacts(source: DrawingSource): Fact[] {
   ];
 }
 
-export function listFootingFacts(source: DrawingSource): Fact[] {
+/** The footings of each level and stair, and the landings. */
+export function listConcreteFacts(
+  source: DrawingSource,
+  describeFootings = describeFooting,
+): Fact[] {
   const { model, t } = source;
-  return listSectionFacts(source, t('structure.posts.footingCount'), ({ id }) => {
+  const label = t('structure.posts.footingCount');
+  const facts = listFactPerSection(source, label, ({ id }) => {
     const footings = model.footings.filter(({ sectionId }) => sectionId === id);
-    return footings.length > 0 ? describeFooting(source, footings[0], footings.length) : null;
+    return footings.length > 0 ? describeFootings(source, footings[0], footings.length) : null;
   });
+  for (const { stairId, footings, landingPad } of model.stairs) {
+    if (footings.length > 0)
+      facts.push([
+        formatStairLabel(source, label, stairId),
+        describeFootings(source, footings[0], footings.length),
+      ]);
+    if (landingPad)
+      facts.push([
+        formatStairLabel(source, t('documents.facts.landing'), stairId),
+        describeLandingPad(source, landingPad),
+      ]);
+  }
+  return facts;
+}
+
+function describeFootingWithPier(source: DrawingSource, footing: Footing, count?: number): string {
+  return `${describeFooting(source, footing, count)}. ${describePier(source, footing)}`;
 }
 
 export function listFoundationFacts(source: DrawingSource): Fact[] {
-  const { model, t } = source;
   return [
-    ...listSectionFacts(source, t('lumber.members.post'), (section) =>
+    ...listSectionFacts(source, source.t('lumber.members.post'), (section) =>
       describePosts(source, section),
     ),
-    ...listFootingFacts(source),
-    ...model.stairs.flatMap(({ stairId, footings, landingPad }) =>
-      [
-        ...footings.slice(0, 1).map((footing) => describeFooting(source, footing, footings.length)),
-        ...(landingPad ? [describeLandingPad(source, landingPad)] : []),
-      ].map((value): Fact => [getStairName(source, stairId), value]),
-    ),
+    ...listConcreteFacts(source, describeFootingWithPier),
   ];
 }
 
@@ -145,12 +163,12 @@ export function listConnectionFacts(source: DrawingSource): Fact[] {
   return [
     ...listSectionFacts(
       source,
-      t('structure.ledgerFastener'),
+      t('documents.facts.ledgerFasteners'),
       (section, { ledger }) => ledger && describeLedgerFasteners(source, section, ledger),
     ),
     ...listSectionFacts(
       source,
-      t('drawing.lateralTie'),
+      t('documents.facts.lateralTies'),
       (_, { ledger }) => ledger && describeLateralTies(source),
     ),
   ];

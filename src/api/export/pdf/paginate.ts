@@ -1,5 +1,8 @@
 import { sumBy } from '../../collections';
-import { stackBlocks, type PageBlock } from './blocks';
+import { shrinkToHeight, stackBlocks, type PageBlock } from './blocks';
+
+/** Keeps a table's 8 pt text above 6.5 pt. */
+const MIN_CONDENSED_SCALE = 0.82;
 
 /** Runs of blocks that must share a column. */
 function listKeptRuns(blocks: readonly PageBlock[]): PageBlock[][] {
@@ -31,6 +34,14 @@ export function paginateBlocks(
     usedPt += runPt;
   }
   return columns.map(stackBlocks);
+}
+
+/** Shrinks blocks onto one page when only a few of their rows would reach a second. */
+export function condenseBlocks(blocks: PageBlock[], heightPt: number): PageBlock[] {
+  const stack = stackBlocks(blocks);
+  return stack.heightPt * MIN_CONDENSED_SCALE <= heightPt
+    ? [shrinkToHeight(stack, heightPt)]
+    : blocks;
 }
 
 export function splitIntoChunks<T>(items: readonly T[], chunkSize: number): T[][] {

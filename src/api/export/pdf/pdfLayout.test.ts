@@ -1,6 +1,6 @@
 import { listSvgTexts } from '../../../../test/support/listSvgTexts';
 import { createHeading, createText } from './blocks';
-import { paginateBlocks } from './paginate';
+import { condenseBlocks, paginateBlocks } from './paginate';
 import { COLOR_PALETTE } from './palette';
 import { formatScale } from './scales';
 import { createTable } from './table';
@@ -30,6 +30,19 @@ test('a heading moves to the next column with its table', () => {
   ];
 
   expect(listColumnTexts(blocks, 100)).toEqual(['Plan', 'Cuts r1 r2']);
+});
+
+test.each([
+  [7, 1],
+  [10, 2],
+])('condensed for a height of 6.5 rows, %d rows take %d columns', (rowCount, expectedCount) => {
+  const blocks = condenseBlocks(createTable(COLUMN, { rows: createRows(rowCount) }), 100);
+
+  expect(paginateBlocks(blocks, 100)).toHaveLength(expectedCount);
+});
+
+test('a line breaks between phrases where it can', () => {
+  expect(wrapText('J1: 9" · Offcut 12"', 7)).toEqual(['J1: 9" ·', 'Offcut 12"']);
 });
 
 test('a length is not split from its fraction', () => {

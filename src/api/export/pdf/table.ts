@@ -1,5 +1,5 @@
 import { measureTextEm } from '../../drawing/placedText';
-import { createText, type PageBlock, type PageColumn } from './blocks';
+import { createHeading, createText, type PageBlock, type PageColumn } from './blocks';
 import type { PaletteColor } from './palette';
 import { renderRectangle, renderRule, translateSvg, type PathStyle } from './svg';
 
@@ -11,7 +11,7 @@ const DOTTED_ROW_RULE: PathStyle = { ...ROW_RULE, strokeWidthPt: 0.4, dashesPt: 
 /** A split table leaves at least this many rows on each side of the break. */
 const MIN_SPLIT_ROW_COUNT = 3;
 const FACT_LABEL_SHARE = 0.37;
-const MAX_FACT_LABEL_WIDTH_PT = 150;
+const MAX_FACT_LABEL_WIDTH_PT = 135;
 
 const ROW_STYLES = {
   header: { fill: 'bandFill', color: 'onBand', isBold: true },
@@ -106,10 +106,21 @@ export function createTable(
   ];
 }
 
-export function createFactTable(column: PageColumn, facts: readonly Fact[]): PageBlock[] {
+/** A table of labels and values under a heading, which is repeated after a break. */
+export function createFactTable(
+  column: PageColumn,
+  title: string,
+  facts: readonly Fact[],
+  note?: string,
+): PageBlock[] {
   const labelWidthPt = Math.min(MAX_FACT_LABEL_WIDTH_PT, column.widthPt * FACT_LABEL_SHARE);
-  return createTable(column, { rows: facts.map((cells) => ({ cells })) }, [
+  const rows = createTable(column, { rows: facts.map((cells) => ({ cells })) }, [
     labelWidthPt,
     column.widthPt - labelWidthPt,
   ]);
+  const continuationHeader = createHeading(column, title);
+  return [
+    createHeading(column, title, note),
+    ...rows.map((row) => ({ ...row, continuationHeader })),
+  ];
 }

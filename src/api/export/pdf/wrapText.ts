@@ -24,13 +24,23 @@ function fillLines(parts: readonly string[], separator: string, maxWidthEm: numb
   return lines;
 }
 
-/** Breaks `text` into lines, never between a number and its fraction or unit. */
+/** Keeps a phrase whole if it fits a line, and otherwise a number with its fraction or unit. */
+function splitPhrase(phrase: string, maxWidthEm: number): string[] {
+  if (measureTextEm(phrase) <= maxWidthEm) return [phrase];
+  return phrase
+    .split(/ +(?!\d+\/\d+"|(?:mm?|ft)\b|·)/)
+    .flatMap((word) => splitWord(word, maxWidthEm));
+}
+
+/** Breaks `text` into lines, by preference after a middle dot. */
 export function wrapText(text: string, maxWidthEm: number): string[] {
   const line = flattenText(text);
   if (measureTextEm(line) <= maxWidthEm) return [line];
-  const words = line.split(/ +(?!\d+\/\d+"|(?:mm?|ft)\b|·)/);
+  const phrases = line
+    .split(' · ')
+    .map((phrase, index, { length }) => (index < length - 1 ? `${phrase} ·` : phrase));
   return fillLines(
-    words.flatMap((word) => splitWord(word, maxWidthEm)),
+    phrases.flatMap((phrase) => splitPhrase(phrase, maxWidthEm)),
     ' ',
     maxWidthEm,
   );

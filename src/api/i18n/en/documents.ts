@@ -1,8 +1,10 @@
+import { documentDetails } from './documentDetails';
+
 export const documents = {
   project: 'Project',
   date: 'Date',
   preparedBy: 'Prepared by',
-  preparedFor: 'Prepared for',
+  client: 'Client',
   license: 'License {{licenseNumber}}',
   page: 'Page {{pageNumber}} of {{pageCount}}',
   madeWith: 'Made with Joistwright',
@@ -11,8 +13,13 @@ export const documents = {
   otherFailures: 'and others',
   failures: 'Failed checks',
   failuresNote: 'Resolve each of these before you build.',
+  warnings: 'Warnings',
+  estimateNote: 'This result is an estimate, not read from a code table.',
+  levelLabel: '{{label}}, level\u00a0{{number}}',
+  stairLabel: '{{label}}, stair\u00a0{{number}}',
   surfaces: 'Decking, railings and stairs',
   cuttingDiagrams: 'Cutting diagrams',
+  details: documentDetails,
   columns: {
     mark: 'Mark',
     part: 'Part',
@@ -35,7 +42,7 @@ export const documents = {
     allowable: 'Allowable',
     codeSection: 'Code section',
     finding: 'Finding',
-    baseline: 'Baseline',
+    markAndBaseline: 'Mark (ledger)',
     along: 'Along',
     out: 'Out',
     fromStart: 'Diagonal from A',
@@ -53,9 +60,19 @@ export const documents = {
     overall: '{{width}} wide by {{depth}} deep overall, {{area}}',
     height: 'Height',
     aboveGrade: '{{height}} above grade',
-    boardLayout: '{{angle}}° to the house, {{gap}} gaps',
+    boardDirections: {
+      parallel: 'Parallel to the house',
+      diagonal: 'At 45° to the house',
+      perpendicular: 'Perpendicular to the house',
+      noHouse: 'Laid as on the deck plan',
+    },
+    boardLayout: '{{direction}}, with {{gap}} gaps',
     guards: '{{length}} of wood railing, {{height}} high',
-    eachLevel: 'Each level',
+    stairGuards_one: 'Railing on one side',
+    stairGuards_other: 'Railing on both sides',
+    landing: 'Landing',
+    ledgerFasteners: 'Ledger fasteners',
+    lateralTies: 'Lateral ties',
     none: 'None',
     lumber: 'Framing lumber',
     grade: 'No. 2 or better {{species}}',
@@ -79,7 +96,7 @@ export const documents = {
   layout: {
     title: 'Footing layout',
     ledgerBaseline:
-      '{{startMark}} (corner {{startCorner}}) and {{endMark}} (corner {{endCorner}}) are the ledger’s left and right ends at the wall, {{length}} apart.',
+      '{{startMark}} (corner {{startCorner}}) and {{endMark}} (corner {{endCorner}}) are the ledger’s ends at the wall, {{length}} apart.',
     frameBaseline:
       'Set stakes {{startMark}} and {{endMark}} at frame corners {{startCorner}} and {{endCorner}}, {{length}} apart.',
     offsetNote:
@@ -95,7 +112,7 @@ export const documents = {
     stairOffset: 'opening starts {{offset}} from {{corner}}',
     beams: 'Beam schedule',
     beamsNote:
-      'Splice plies only over posts. A heavy line across a beam on the framing plan is a splice.',
+      'Lengths are along the beam’s centerline. Splice plies only over posts. A heavy line across a beam on the framing plan is a splice.',
   },
   marks: {
     joists: 'Joist marks',
@@ -103,6 +120,9 @@ export const documents = {
       'Each mark is a joist’s center, measured square to the joists from one outside corner of the frame.',
     fromCorner: 'From corner {{corner}}',
     guards: 'Railing post and baluster marks',
+    guardsNote:
+      'Post centers are measured along the edge, from the frame’s outside corner. For balusters, stand on the deck and work from left to right: each mark runs from the face of the left post to the near side of a baluster.',
+    stairBalusters: 'Baluster marks',
     postCenters: 'Post centers from corner {{corner}}',
   },
   permit: {
@@ -110,6 +130,7 @@ export const documents = {
     cover: 'Cover',
     elevations: 'Elevations',
     details: 'Details',
+    schedules: 'Schedules',
     owner: 'Owner',
     stamp: 'For official use',
     scale: 'Scale',
@@ -123,14 +144,14 @@ export const documents = {
     noSnow: 'Assumed no greater than the live load',
     coating:
       'Hot-dip galvanized (fasteners ASTM A153, connectors ASTM A653 G185) or stainless steel (R507.2.3)',
-    framingNote:
-      'Spans are between bearing centers, or from the ledger’s face. Solid blocking goes where it is drawn. A diamond is a lateral tie.',
+    framingNote: 'Spans are between bearing centers. Solid blocking goes where it is drawn.',
+    ledgerNote: 'A span from the house starts at the ledger’s face. A diamond is a lateral tie.',
     notesTitle: 'General notes',
     notes: {
       sitePlan:
         'Attach a site plan or survey that shows the deck, the house and the distances to the property lines. It is not part of this set.',
       verify:
-        'Verify dimensions, grade, soil and the house’s framing on site. Plan dimensions are to the outside of the frame.',
+        'Verify dimensions, grade, soil and the house’s framing on site. Edge dimensions are to the outside of the frame.',
       printScale: 'Print at 100%, not “fit to page”. Written dimensions govern over scaled ones.',
     },
   },

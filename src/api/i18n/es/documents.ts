@@ -1,10 +1,11 @@
 import type { documents as english } from '../en/documents';
+import { documentDetails } from './documentDetails';
 
 export const documents: typeof english = {
   project: 'Proyecto',
   date: 'Fecha',
   preparedBy: 'Preparado por',
-  preparedFor: 'Preparado para',
+  client: 'Cliente',
   license: 'Licencia {{licenseNumber}}',
   page: 'Página {{pageNumber}} de {{pageCount}}',
   madeWith: 'Hecho con Joistwright',
@@ -13,8 +14,13 @@ export const documents: typeof english = {
   otherFailures: 'entre otras',
   failures: 'Revisiones que no cumplen',
   failuresNote: 'Resuelva cada una antes de construir.',
+  warnings: 'Avisos',
+  estimateNote: 'Este resultado es una estimación; no proviene de una tabla del código.',
+  levelLabel: '{{label}}, nivel\u00a0{{number}}',
+  stairLabel: '{{label}}, escalera\u00a0{{number}}',
   surfaces: 'Entablado, barandas y escaleras',
   cuttingDiagrams: 'Diagramas de corte',
+  details: documentDetails,
   columns: {
     mark: 'Marca',
     part: 'Pieza',
@@ -37,9 +43,9 @@ export const documents: typeof english = {
     allowable: 'Permitido',
     codeSection: 'Sección',
     finding: 'Resultado',
-    baseline: 'Línea base',
+    markAndBaseline: 'Marca (larguero)',
     along: 'A lo largo',
-    out: 'Afuera',
+    out: 'A escuadra',
     fromStart: 'Diagonal desde A',
     fromEnd: 'Diagonal desde B',
     diameter: 'Diám.',
@@ -55,12 +61,22 @@ export const documents: typeof english = {
     overall: '{{width}} de ancho por {{depth}} de fondo en total, {{area}}',
     height: 'Altura',
     aboveGrade: '{{height}} sobre el terreno',
-    boardLayout: 'A {{angle}}° de la casa, separación de {{gap}}',
+    boardDirections: {
+      parallel: 'Tablas paralelas a la casa',
+      diagonal: 'Tablas a 45° de la casa',
+      perpendicular: 'Tablas perpendiculares a la casa',
+      noHouse: 'Tablas orientadas según el plano',
+    },
+    boardLayout: '{{direction}}, separadas {{gap}}',
     guards: '{{length}} de baranda de madera, de {{height}} de altura',
-    eachLevel: 'Cada nivel',
+    stairGuards_one: 'Baranda en un lado',
+    stairGuards_other: 'Baranda en ambos lados',
+    landing: 'Descanso',
+    ledgerFasteners: 'Fijación del larguero',
+    lateralTies: 'Conectores laterales',
     none: 'Ninguna',
     lumber: 'Madera estructural',
-    grade: 'Grado No. 2 o mejor, {{species}}',
+    grade: 'De {{species}}, grado n.º 2 o superior',
     attached: 'Unida a la casa con un larguero de pared (ledger) de {{size}}',
     beams: 'Vigas',
   },
@@ -79,13 +95,13 @@ export const documents: typeof english = {
   },
   cost: { title: 'Desglose de costos (no es para el cliente)', summary: 'Resumen' },
   layout: {
-    title: 'Trazo de zapatas',
+    title: 'Trazado de las zapatas',
     ledgerBaseline:
-      '{{startMark}} (esquina {{startCorner}}) y {{endMark}} (esquina {{endCorner}}) son los extremos izquierdo y derecho del larguero, en la pared, a {{length}} entre sí.',
+      '{{startMark}} (esquina {{startCorner}}) y {{endMark}} (esquina {{endCorner}}) son los extremos del larguero, en la pared, a {{length}} entre sí.',
     frameBaseline:
       'Clave las estacas {{startMark}} y {{endMark}} en las esquinas {{startCorner}} y {{endCorner}} de la estructura, a {{length}} entre sí.',
     offsetNote:
-      '«A lo largo» va de A hacia B (si es negativo, se aleja de B), y «Afuera» va a escuadra de esa línea, hacia la terraza.',
+      '“A lo largo” va de A hacia B (si es negativo, se aleja de B), y “A escuadra” es perpendicular a esa línea, hacia la terraza.',
     diagonalNote: 'Una cinta desde A y otra desde B se cruzan en el punto. Manténgalas a nivel.',
     footingCenters: 'Centros de las zapatas',
     corners: 'Esquinas exteriores de la estructura',
@@ -97,7 +113,7 @@ export const documents: typeof english = {
     stairOffset: 'la abertura empieza a {{offset}} de {{corner}}',
     beams: 'Cuadro de vigas',
     beamsNote:
-      'Empalme las piezas solo sobre postes. En el plano, una línea gruesa que cruza una viga es un empalme.',
+      'Los largos se miden por el eje de la viga. Empalme las piezas solo sobre postes. En el plano, una línea gruesa que cruza una viga es un empalme.',
   },
   marks: {
     joists: 'Marcas de viguetas',
@@ -105,6 +121,9 @@ export const documents: typeof english = {
       'Cada marca es el centro de una vigueta, medido a escuadra de las viguetas desde una esquina exterior de la estructura.',
     fromCorner: 'Desde la esquina {{corner}}',
     guards: 'Marcas de postes de baranda y balaustres',
+    guardsNote:
+      'Los centros de los postes se miden a lo largo del lado, desde la esquina exterior de la estructura. Para los balaustres, párese en la terraza y avance de izquierda a derecha: cada marca va de la cara del poste izquierdo a la cara más cercana de un balaustre.',
+    stairBalusters: 'Marcas de balaustres',
     postCenters: 'Centros de postes desde la esquina {{corner}}',
   },
   permit: {
@@ -112,6 +131,7 @@ export const documents: typeof english = {
     cover: 'Portada',
     elevations: 'Elevaciones',
     details: 'Detalles',
+    schedules: 'Cuadros',
     owner: 'Propietario',
     stamp: 'Para uso oficial',
     scale: 'Escala',
@@ -125,14 +145,15 @@ export const documents: typeof english = {
     noSnow: 'Se supone no mayor que la carga viva',
     coating:
       'Galvanizados en caliente (sujetadores ASTM A153, conectores ASTM A653 G185) o de acero inoxidable (R507.2.3)',
-    framingNote:
-      'Los claros van entre centros de apoyo o desde la cara del larguero. El bloqueo va donde está dibujado. Un rombo es un conector lateral.',
+    framingNote: 'Los claros se miden entre centros de apoyo. El bloqueo va donde está dibujado.',
+    ledgerNote:
+      'Junto a la casa, el claro empieza en la cara del larguero. Un rombo es un conector lateral.',
     notesTitle: 'Notas generales',
     notes: {
       sitePlan:
-        'Adjunte un plano del terreno que muestre la terraza, la casa y las distancias a los linderos. No forma parte de este juego.',
+        'Adjunte un plano del terreno que muestre la terraza, la casa y las distancias a los linderos. No forma parte de este juego de planos.',
       verify:
-        'Verifique en la obra las medidas, el nivel del terreno, el suelo y la estructura de la casa. Las medidas en planta van al exterior de la estructura.',
+        'Verifique en la obra las medidas, el nivel del terreno, el suelo y la estructura de la casa. Los lados se miden por el exterior de la estructura.',
       printScale:
         'Imprima al 100%, sin ajustar a la página. Las medidas escritas rigen sobre la escala.',
     },
