@@ -7,7 +7,7 @@ import type { AppSeed } from './appSeed';
 import { createTestProject } from './createTestProject';
 import { createTestServices, type TestServices } from './createTestServices';
 
-/** The tab navigator updates its state from a timer after each switch. */
+/** The tab navigator updates its state from a timer after it mounts and after each switch. */
 const TAB_TRANSITION_MS = 100;
 const WAIT_OPTIONS = { timeout: 30_000 };
 /** Rendering never settles when these are faked. */
@@ -30,13 +30,24 @@ export function renderApp(seed: AppSeed = {}): Promise<TestServices> {
   return startApp(createTestServices(seed));
 }
 
+function waitForTabTransition(): Promise<void> {
+  return act(() => new Promise<void>((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
+}
+
+export async function openProject(name: string): Promise<void> {
+  const card = await screen.findByText(name);
+  fireEvent.press(card);
+  await waitForTabTransition();
+  await waitForEstimate();
+}
+
 /** Starts the app with `project` stored, and opens it in the editor. */
 export async function renderEditor(
   project: Project = createTestProject(),
   seed: AppSeed = {},
 ): Promise<TestServices> {
   const services = await renderApp({ ...seed, projects: [project] });
-  await performAction(() => fireEvent.press(screen.getByText(project.name)));
+  await openProject(project.name);
   return services;
 }
 
@@ -61,8 +72,7 @@ export async function performAction(action: () => void): Promise<void> {
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   const control = await screen.findByRole(role, { name });
   await performAction(() => fireEvent.press(control));
-  if (role === 'tab')
-    await act(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
+  if (role === 'tab') await waitForTabTransition();
 }
 
 /** Replaces a field's text without leaving the field. */

@@ -1,10 +1,11 @@
 import { useId, type ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
-import { ClipPath, Defs, Path, Svg } from 'react-native-svg';
+import { ClipPath, Defs, Path } from 'react-native-svg';
 
 import { getRegionEdges } from '../../api/geometry/outline';
 import { getBounds, getRings, type Bounds } from '../../api/geometry/polygon';
 import type { SectionGeometry } from '../../api/project/sectionSchema';
+import { FillingSvg } from './FillingSvg';
 import { useColors } from './theme';
 
 // Sizes are shares of the deck's longer side, so that every thumbnail has the same line weights.
@@ -18,8 +19,6 @@ interface PlanThumbnailProps {
   sections: readonly SectionGeometry[];
   width?: DimensionValue;
   height: number;
-  /** A text summary; omit it where adjacent text already describes the deck. */
-  label?: string;
 }
 
 function createOutlinePath(sections: readonly SectionGeometry[]): string {
@@ -49,12 +48,11 @@ function createHatchPath({ minX, minY, maxX, maxY }: Bounds, spacingMm: number):
   ).join('');
 }
 
-/** A deck's real outline, with the house wall. It needs no model. */
+/** A deck's real outline, with the house wall. It needs no model; adjacent text describes it. */
 export function PlanThumbnail({
   sections,
   width = '100%',
   height,
-  label,
 }: PlanThumbnailProps): ReactElement {
   const colors = useColors();
   const clipId = useId();
@@ -72,8 +70,8 @@ export function PlanThumbnail({
     depthMm + 2 * marginMm,
   ];
   return (
-    <View role="img" accessible aria-label={label} aria-hidden={!label} style={{ width, height }}>
-      <Svg width="100%" height="100%" viewBox={viewBox.join(' ')}>
+    <View aria-hidden style={{ width, height }}>
+      <FillingSvg viewBox={viewBox.join(' ')}>
         <Defs>
           <ClipPath id={clipId}>
             <Path d={outlinePath} />
@@ -97,7 +95,7 @@ export function PlanThumbnail({
           stroke={colors.textSecondary}
           strokeWidth={wallWidthMm}
         />
-      </Svg>
+      </FillingSvg>
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { Svg } from 'react-native-svg';
 
 import type { Drawing } from '../../api/drawing/drawing';
 import { fitDrawing } from '../../api/drawing/fitDrawing';
@@ -11,6 +10,7 @@ import { getDrawingPoint } from '../../api/drawing/viewport';
 import type { Segment } from '../../api/geometry/segment';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { usePendingEntry } from '../../hooks/usePendingEntry';
+import { FillingSvg } from '../common/FillingSvg';
 import { DrawingAnnotations } from './DrawingAnnotations';
 import { DrawingLayers } from './DrawingLayers';
 import { SELECTED_EDGE_STYLE, useDrawingFontSize } from './drawingStyles';
@@ -61,7 +61,7 @@ export function DrawingView<Edge extends Segment>({
         onLayout={onLayout}
         style={{ height, flexGrow: 1 }}
       >
-        <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        <FillingSvg>
           <DrawingLayers layers={layout.layers} viewport={viewport} />
           {highlightedEdge && (
             <ShapePath
@@ -71,7 +71,7 @@ export function DrawingView<Edge extends Segment>({
             />
           )}
           <DrawingAnnotations layout={layout} viewport={viewport} />
-        </Svg>
+        </FillingSvg>
       </View>
     </GestureDetector>
   );

@@ -58,23 +58,27 @@ export function PremiumOffer(): ReactElement {
           ))}
         </View>
         {plans.isLoading && <LoadingState message={t('paywall.loadingPlans')} />}
-        <View role="radiogroup" style={styles.list}>
-          {plans.value?.map(({ period, priceText, freeTrial }) => (
-            <RadioRow
-              key={period}
-              label={t(`paywall.periods.${period}`)}
-              hint={
-                freeTrial
-                  ? t(`paywall.trial.${freeTrial.unit}`, { count: freeTrial.count })
-                  : undefined
-              }
-              isSelected={period === selectedPlan?.period}
-              onPress={() => setSelectedPeriod(period)}
-            >
-              <AppText variant="bodyStrong">{t(`paywall.prices.${period}`, { priceText })}</AppText>
-            </RadioRow>
-          ))}
-        </View>
+        {plans.value && (
+          <View role="radiogroup" style={styles.list}>
+            {plans.value.map(({ period, priceText, freeTrial }) => (
+              <RadioRow
+                key={period}
+                label={t(`paywall.periods.${period}`)}
+                hint={
+                  freeTrial
+                    ? t(`paywall.trial.${freeTrial.unit}`, { count: freeTrial.count })
+                    : undefined
+                }
+                isSelected={period === selectedPlan?.period}
+                onPress={() => setSelectedPeriod(period)}
+              >
+                <AppText variant="bodyStrong">
+                  {t(`paywall.prices.${period}`, { priceText })}
+                </AppText>
+              </RadioRow>
+            ))}
+          </View>
+        )}
         <RestorePurchasesButton />
         <AppText variant="caption" color="textSecondary">
           {t('paywall.renewalTerms')}

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { Platform } from 'react-native';
 
@@ -16,7 +16,7 @@ import {
 import {
   emitDeviceEvent,
   enterText,
-  performAction,
+  openProject,
   pressControl,
   renderEditor,
   typeText,
@@ -127,8 +127,7 @@ describe('without Premium', () => {
         <App services={createTestServices({ projects: [createTestProject()] })} />
       </Profiler>,
     );
-    const card = await screen.findByText('Test deck');
-    await performAction(() => fireEvent.press(card));
+    await openProject('Test deck');
     onRender.mockClear();
     const touches = [createTouch([4, 6]), createTouch([12, 6], 1)];
     await sendTouches('onTouchesDown', touches, 2);
