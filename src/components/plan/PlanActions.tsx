@@ -90,5 +90,5 @@ export function PlanActions({
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 3, flexShrink: 1, paddingLeft: SPACING.sm },
+  summary: { flexGrow: 3, maxWidth: '45%', paddingLeft: SPACING.sm },
 });
