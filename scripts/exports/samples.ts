@@ -6,6 +6,18 @@ import { createExportOptions } from '../../test/support/createExportSource';
 import { createTestProject } from '../../test/support/createTestProject';
 import { USER_TEXTS } from '../../test/support/userTexts';
 
+/** The notch's edges are shorter than their dimension text. */
+const NOTCHED_OUTLINE_FT = [
+  [0, 0],
+  [16, 0],
+  [16, 12],
+  [9, 12],
+  [9, 11],
+  [8, 11],
+  [8, 12],
+  [0, 12],
+];
+
 interface Sample {
   id: string;
   project: Project;
@@ -37,11 +49,32 @@ export function listSamples(): Sample[] {
       project: createSampleProject(id),
       optionsList: listAllExportOptions(),
     })),
-    { id: 'rectangle', project: createTestProject(), optionsList: colorOptions },
+    {
+      id: 'rectangle',
+      project: { ...createTestProject(), name: 'Back Yard Deck' },
+      optionsList: colorOptions,
+    },
+    {
+      id: 'notched',
+      project: {
+        ...createTestProject({ outlineFt: NOTCHED_OUTLINE_FT }),
+        name: 'Terraza pequeña 45°',
+      },
+      optionsList: colorOptions,
+    },
     {
       id: 'metric-spanish-failing',
       project: {
         ...createTestProject({ shapeType: 'multi_level', joistSize: '2x6', footingDiameterIn: 8 }),
+        units: 'metric',
+      },
+      optionsList: listAllExportOptions({ language: 'es', paper: 'a4' }),
+    },
+    // A guarded stair has the longest detail notes, and A4 the lowest sheet.
+    {
+      id: 'spanish-stair',
+      project: {
+        ...createTestProject({ heightIn: 60, stairEdgeIndex: 2 }),
         units: 'metric',
       },
       optionsList: listAllExportOptions({ language: 'es', paper: 'a4' }),

@@ -75,6 +75,17 @@ test('an OBJ’s normals agree with its winding', async () => {
   expect(Math.min(...cosines)).toBeGreaterThan(0.99);
 });
 
+test('the frame of a 16 ft by 12 ft deck is 4.8768 m by 3.6576 m in a DAE', async () => {
+  const [, text] = (await buildContent('dae')).match(/id="framing-\w+-positions-array".*?>(.*?)</);
+  const coordinatesM = text.split(' ').map(Number);
+  const sizesM = [0, 2].map((axis) => {
+    const valuesM = coordinatesM.filter((_, index) => index % 3 === axis);
+    return Math.max(...valuesM) - Math.min(...valuesM);
+  });
+
+  expect(sizesM).toEqual([4.8768, 3.6576]);
+});
+
 test('the cut list CSV gives each length as text and as a number', async () => {
   expect(await buildContent('cutList')).toContain(
     `J1,Joist,2x8 treated southern pine,13,"11'-9""",141,,Test deck\r\n`,

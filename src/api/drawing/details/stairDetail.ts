@@ -12,7 +12,7 @@ import { RIGHT } from '../dimensions';
 import { createLayer, type DrawingSource } from '../drawing';
 import { getFootingProfile } from '../elevation';
 import { createMemberLayers, type LayerOrder } from '../memberLayers';
-import { describeFooting, describePier } from '../memberNotes';
+import { describeFooting } from '../memberNotes';
 import { drawStairProfile, getProfileAxes, getSideSilhouette } from '../stairProfile';
 import { createDetail, type Callout, type Detail } from './detail';
 
@@ -59,12 +59,15 @@ export function drawStairDetail(source: DrawingSource, stair: StairLayout): Deta
   const members = model.members.filter(({ stairId }) => stairId === stair.stairId);
   const getPolygon = (member: Member): Point[] => getSideSilhouette(member, axes);
 
-  /** Points at the middle of the piece of that type that is farthest down the flight, if any. */
-  function createMemberCallout(type: MemberType, text: string): Callout[] {
+  /** Points `dropMm` below the middle of the flight's last piece of that type, if any. */
+  function createMemberCallout(type: MemberType, text: string, dropMm = 0): Callout[] {
     const centers = members
       .filter((member) => member.type === type)
       .map((member) => getBounds(getPolygon(member)))
-      .map(({ minX, minY, maxX, maxY }) => ({ x: (minX + maxX) / 2, y: (minY + maxY) / 2 }));
+      .map(({ minX, minY, maxX, maxY }) => ({
+        x: (minX + maxX) / 2,
+        y: (minY + maxY) / 2 + dropMm,
+      }));
     const anchor = findMaxBy(centers, ({ x }) => x);
     return anchor ? [{ anchor, text }] : [];
   }
@@ -95,13 +98,13 @@ export function drawStairDetail(source: DrawingSource, stair: StairLayout): Deta
             stringerCount: stringer.count,
             throat: formatSize(stringer.throatMm),
           }),
+          stringer.throatMm / 2,
         )
       : []),
     ...stair.footings.slice(0, 1).map((footing) => ({
       anchor: { x: getLocalPoint(axes, footing.centerMm).x, y: footing.depthMm / 2 },
       text: [
         t('documents.details.stairPosts', { size: footing.postSize }),
-        describePier(source, footing),
         describeFooting(source, footing),
       ].join('. '),
     })),

@@ -117,6 +117,7 @@ test.each([
   ['the frame diagonal', 'Frame diagonal, A to C3: 240"'],
   ['the first joist marks', 'From corner C1 3/4" (J1) 16" (J1) 32" (J1)'],
   ['the last joist marks', '176" (J1) 191 1/4" (J1)'],
+  ['the landing’s position', `landing starts 4'-11 1/8" out from the frame`],
   ['the top step', '8 60" 70" Deck'],
 ])('the worked take-off’s job-site pack gives %s', async (_, expected) => {
   expect(await renderAllText('jobSite', WORKED_TAKE_OFF)).toContain(expected);
@@ -124,8 +125,8 @@ test.each([
 
 test.each([
   ['railings', 'Railing on both sides · Handrail'],
-  ['footings', 'Footings, stair\u00a01 2 concrete footings'],
-  ['landing', 'Landing, stair\u00a01 Concrete landing'],
+  ['footings', 'Stair 1: Footings 2 concrete footings'],
+  ['landing', 'Stair 1: Landing Concrete landing'],
 ])('the quote’s scope includes the stair’s %s', async (_, expected) => {
   expect(await renderAllText('quote', WORKED_TAKE_OFF)).toContain(expected);
 });

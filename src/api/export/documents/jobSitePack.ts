@@ -4,6 +4,7 @@ import { drawFramingPlan } from '../../drawing/framingPlan';
 import type { Estimate } from '../../estimate/estimate';
 import type { PrintJob } from '../../services';
 import { createFittedFigure } from '../pdf/figure';
+import { addColumnBreak, condenseBlocks } from '../pdf/paginate';
 import { createFactTable } from '../pdf/table';
 import { createBeamSchedule } from './beamSchedule';
 import { createFailureList, createWarningList } from './checkTables';
@@ -61,6 +62,9 @@ export function renderJobSitePack(
     ...createGuardMarkTables(context, page),
     ...createCutListTable(context, page, cutList),
     ...createCuttingDiagrams(context, page, stockPlans),
-    ...createPurchaseTable(context, page, billOfMaterials),
+    // On its own pages, which can be handed to the yard.
+    ...addColumnBreak(
+      condenseBlocks(createPurchaseTable(context, page, billOfMaterials), page.heightPt),
+    ),
   ]);
 }

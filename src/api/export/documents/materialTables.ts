@@ -28,7 +28,7 @@ export function createCutListTable(
         row.mark,
         t(`lumber.member.${row.memberType}`),
         describeProduct(row.product, t, units),
-        describeCuts(row, t, units).join(', '),
+        joinPhrases(describeCuts(row, t, units)),
         formatNumber(row.memberIds.length),
         formatLength(row.lengthMm, units),
       ],
@@ -65,15 +65,7 @@ export function createPurchaseTable(
     ],
   );
   return [
-    // On its own pages, which can be handed to the yard.
-    {
-      ...createHeading(
-        column,
-        t('exports.kinds.purchaseList.title'),
-        t('materials.notes.purchase'),
-      ),
-      startsColumn: true,
-    },
+    createHeading(column, t('exports.kinds.purchaseList.title'), t('materials.notes.purchase')),
     ...createTable(column, {
       titles: listColumnTitles(t, ['item', 'required', 'purchase']),
       numericColumns: [1, 2],

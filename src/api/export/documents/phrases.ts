@@ -25,13 +25,9 @@ export function formatSectionLabel(
   return project.sections.length > 1 ? t('documents.levelLabel', { label, number }) : label;
 }
 
-/** `Landing, stair 1`. */
-export function formatStairLabel(
-  { project, t }: DrawingSource,
-  label: string,
-  stairId: string,
-): string {
-  return t('documents.stairLabel', { label, number: getOrdinal(project.stairs, stairId) });
+/** `Stair 1: Landing`. */
+export function formatStairLabel(source: DrawingSource, label: string, stairId: string): string {
+  return `${getStairName(source, stairId)}: ${label}`;
 }
 
 export function joinPhrases(phrases: readonly string[]): string {

@@ -36,6 +36,10 @@ export function paginateBlocks(
   return columns.map(stackBlocks);
 }
 
+export function addColumnBreak([first, ...others]: readonly PageBlock[]): PageBlock[] {
+  return [{ ...first, startsColumn: true }, ...others];
+}
+
 /** Shrinks blocks onto one page when only a few of their rows would reach a second. */
 export function condenseBlocks(blocks: PageBlock[], heightPt: number): PageBlock[] {
   const stack = stackBlocks(blocks);

@@ -57,7 +57,7 @@ export const documentDetails = {
   flight_other:
     '{{count}} risers at {{riser}}, {{tread}} treads with {{nosing}} nosing, {{width}} clear width',
   stringers:
-    '({{stringerCount}}) 2x12 stringers with a {{throat}} throat, each hung from the header with a connector',
+    '({{stringerCount}}) 2x12 stringers with a {{throat}} throat, each hung with a metal connector',
   handrail:
     'Graspable handrail, {{min}} to {{max}} above the nosings, with its ends returned (R311.7.8)',
   stairGuard:

@@ -16,7 +16,6 @@ export const documents = {
   warnings: 'Warnings',
   estimateNote: 'This result is an estimate, not read from a code table.',
   levelLabel: '{{label}}, level\u00a0{{number}}',
-  stairLabel: '{{label}}, stair\u00a0{{number}}',
   surfaces: 'Decking, railings and stairs',
   cuttingDiagrams: 'Cutting diagrams',
   details: documentDetails,
@@ -109,6 +108,7 @@ export const documents = {
   schedules: {
     footings: 'Footing schedule',
     edges: 'Edge schedule',
+    landingOffset: 'landing starts {{offset}} out from the frame',
     stairOffset: 'opening starts {{offset}} from {{corner}}',
     beams: 'Beam schedule',
     beamsNote:

@@ -64,7 +64,7 @@ export const documentDetails: typeof english = {
   flight_other:
     '{{count}} contrahuellas de {{riser}}, huellas de {{tread}} con saliente de {{nosing}}, ancho libre de {{width}}',
   stringers:
-    '{{stringerCount}} zancas (largueros de escalera) de 2x12 con garganta de {{throat}}, colgadas del cabezal con conectores',
+    '{{stringerCount}} zancas (largueros de escalera) de 2x12 con garganta de {{throat}}, colgadas con conectores metálicos',
   handrail:
     'Pasamanos fácil de agarrar, de {{min}} a {{max}} sobre el borde de las huellas, con los extremos vueltos hacia el poste (R311.7.8)',
   stairGuard:

@@ -17,7 +17,6 @@ export const documents: typeof english = {
   warnings: 'Avisos',
   estimateNote: 'Este resultado es una estimación; no proviene de una tabla del código.',
   levelLabel: '{{label}}, nivel\u00a0{{number}}',
-  stairLabel: '{{label}}, escalera\u00a0{{number}}',
   surfaces: 'Entablado, barandas y escaleras',
   cuttingDiagrams: 'Diagramas de corte',
   details: documentDetails,
@@ -110,6 +109,7 @@ export const documents: typeof english = {
   schedules: {
     footings: 'Cuadro de zapatas',
     edges: 'Cuadro de lados',
+    landingOffset: 'el descanso empieza a {{offset}} de la estructura',
     stairOffset: 'la abertura empieza a {{offset}} de {{corner}}',
     beams: 'Cuadro de vigas',
     beamsNote:
