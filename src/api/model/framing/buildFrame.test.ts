@@ -12,6 +12,12 @@ function buildTestFrame(options, edit = () => {}) {
   return buildFrame(project.sections[0], project);
 }
 
+function listUnsupportedJoists(options) {
+  const project = createTestProject(options);
+  const [section] = project.sections;
+  return FRAME_INVARIANTS['every joist has two bearings'](buildFrame(section, project), section);
+}
+
 function createRectangleFt(widthFt, depthFt) {
   return [
     [0, 0],
@@ -220,11 +226,7 @@ test('a side joist reaches the end of a nearly parallel flush beam', () => {
   const outlineFt = parsePoints(
     '129,18 52,37 2,39 -60,50 -109,45 -82,-4 -50,-32 -29,-80 64,-53 121,-20',
   ).map(([xIn, yIn]) => [xIn / 12, yIn / 12]);
-  const project = createTestProject({ outlineFt, houseEdgeIndexes: [], heightIn: 16 });
-  const [section] = project.sections;
-  expect(
-    FRAME_INVARIANTS['every joist has two bearings'](buildFrame(section, project), section),
-  ).toEqual([]);
+  expect(listUnsupportedJoists({ outlineFt, houseEdgeIndexes: [], heightIn: 16 })).toEqual([]);
 });
 
 test('a joist near a bend is cut to the flush beam that it reaches first', () => {
@@ -233,4 +235,20 @@ test('a joist near a bend is cut to the flush beam that it reaches first', () =>
     updateStructure('section-1', { beamPlyCount: 3 }),
   );
   expect(findCollisions(model.members, ({ type }) => type === 'joist')).toEqual([]);
+});
+
+test('a beam that ends just past an angled ledger still reaches its side joist', () => {
+  const outlineFt = parsePoints(
+    '0,4 4,0 13,0 15,-2 15,-12.667 18,-12.667 20,-10.667 20,16 15,16 15,11.167 11,7.167 2,7.167 0,5.167',
+  );
+  expect(listUnsupportedJoists({ outlineFt, houseEdgeIndexes: [0, 1, 2] })).toEqual([]);
+});
+
+test('a beam that crosses a joist’s line behind the ledger’s face is not one of its bearings', () => {
+  const outlineFt = parsePoints(
+    '0,2 2,0 9,0 9,-1.5 10,-2.5 19,-2.5 20,-1.5 20,0 21,0 22,-1 22,-10 23,-11 32.833,-11 ' +
+      '32.833,5.75 22,5.75 22,8 24,8 20,12 20,14.75 16,18.75 9,18.75 9,16 5,12 0,12',
+  );
+  const houseEdgeIndexes = [2, 3, 4, 6, 7, 11, 12, 13, 14, 15, 16, 17, 18, 20];
+  expect(listUnsupportedJoists({ outlineFt, houseEdgeIndexes })).toEqual([]);
 });

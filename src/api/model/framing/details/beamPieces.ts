@@ -69,12 +69,12 @@ function getFaceOffsetMm(edge: ZoneEdge): number {
 }
 
 function isEndOnEdge(zonePoint: Point, edge: ZoneEdge): boolean {
-  // A beam that ends at the tip of a ledger passes it.
-  const isAtLedgerTip =
-    edge.role === 'ledger' &&
-    [edge.start, edge.end].some((tip) => getDistance(tip, zonePoint) <= POSITION_TOLERANCE_MM);
+  // A beam that ends at or past the tip of a ledger passes it.
+  const alongMm = getDistanceAlong(edge, zonePoint);
+  const passesLedger =
+    edge.role === 'ledger' && Math.min(alongMm, edge.lengthMm - alongMm) <= POSITION_TOLERANCE_MM;
   return (
-    !isAtLedgerTip &&
+    !passesLedger &&
     getDistanceToSegment(zonePoint, edge) <= getFaceOffsetMm(edge) + POSITION_TOLERANCE_MM
   );
 }

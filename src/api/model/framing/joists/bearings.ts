@@ -29,7 +29,12 @@ export interface Cantilever {
   isBearingReached: boolean;
 }
 
-/** The distance from the joist's start to the beam, or null when they do not cross. */
+/** How much of a joist's line the ledger at `edge` takes up; 0 at any other edge. */
+function getLedgerDeductionMm(edge: ZoneEdge): number {
+  return edge.role === 'ledger' ? LUMBER_THICKNESS_MM / getSkewCosine(edge) : 0;
+}
+
+/** The distance from the joist's start to the beam; null when they do not cross, or cross behind a ledger's face. */
 export function findCrossingMm(joist: JoistLine, beam: ZoneBeam): number | null {
   const { start, direction } = joist;
   const distanceMm =
@@ -38,7 +43,11 @@ export function findCrossingMm(joist: JoistLine, beam: ZoneBeam): number | null 
   const x = start.x + direction.x * distanceMm;
   const isOnBeam =
     x >= beam.start.x - POSITION_TOLERANCE_MM && x <= beam.end.x + POSITION_TOLERANCE_MM;
-  return isOnBeam && distanceMm >= 0 && distanceMm <= joist.lengthMm ? distanceMm : null;
+  if (!isOnBeam) return null;
+  const isOnJoist =
+    distanceMm >= getLedgerDeductionMm(joist.startEdge) &&
+    distanceMm <= joist.lengthMm - getLedgerDeductionMm(joist.endEdge);
+  return isOnJoist ? distanceMm : null;
 }
 
 /** A joist over the joint between two beams bears once. */
@@ -56,11 +65,11 @@ export function findBearings(joist: JoistLine, beams: readonly ZoneBeam[]): Bear
   const { startEdge, endEdge, lengthMm } = joist;
   const bearings: Bearing[] = [];
   if (startEdge.role === 'ledger') {
-    bearings.push({ distanceMm: LUMBER_THICKNESS_MM / getSkewCosine(startEdge), beam: null });
+    bearings.push({ distanceMm: getLedgerDeductionMm(startEdge), beam: null });
   }
   if (endEdge.role === 'ledger') {
     insertBearing(bearings, {
-      distanceMm: lengthMm - LUMBER_THICKNESS_MM / getSkewCosine(endEdge),
+      distanceMm: lengthMm - getLedgerDeductionMm(endEdge),
       beam: null,
     });
   }
