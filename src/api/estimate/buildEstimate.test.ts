@@ -263,3 +263,12 @@ describe('on presets and random outlines, in any material and with any stock', (
     expect(lines.filter(({ amountCents }) => !(amountCents > 0))).toEqual([]);
   });
 });
+
+test('the purchase list gives its lumber in order of size', async () => {
+  const { billOfMaterials } = await estimateDeck();
+  const sizes = billOfMaterials
+    .filter(({ category }) => category === 'lumber')
+    .map(({ item }) => item.product.size);
+
+  expect([...new Set(sizes)]).toEqual(['2x2', '2x4', '2x6', '2x8', '2x10', '4x4', '6x6']);
+});

@@ -1,5 +1,6 @@
 import { groupBy } from '../collections';
 import { createTimeSlicer } from '../cutting/timeSlice';
+import { BOARD_THICKNESSES, LUMBER_SIZES } from '../lumber/sizes';
 import type { DeckModel } from '../model/deckModel';
 import { getProductId } from '../pricing/stockProduct';
 import type { Project } from '../project/projectSchema';
@@ -18,10 +19,15 @@ import { createStockLines } from './stockLines';
 import { buildStockPlan } from './stockPlan';
 import { getTrimByMark } from './trimAllowances';
 
-/** In build order, like the cut list. */
+const SIZE_ORDER = [...LUMBER_SIZES, ...BOARD_THICKNESSES, 'handrail'];
+
+/** By size, as a yard's racks and price lists are. */
 function groupRowsByProduct(cutList: readonly CutListGroup[]): CutListRow[][] {
   const rows = cutList.flatMap((group) => group.rows);
-  return [...groupBy(rows, ({ product }) => getProductId(product)).values()];
+  return [...groupBy(rows, ({ product }) => getProductId(product)).values()].sort(
+    ([first], [second]) =>
+      SIZE_ORDER.indexOf(first.product.size) - SIZE_ORDER.indexOf(second.product.size),
+  );
 }
 
 /** `model` must be the model of `project`. Yields to the UI, and rejects when `signal` aborts. */

@@ -28,7 +28,6 @@ export function checkSiting(
         memberIds: listMemberIds(members.beams),
       },
     ),
-
     ...warnOfCrowdedPosts('post_to_house', houseDistancesMm, MIN_POST_TO_HOUSE_MM, members.posts),
     ...(settings.hasCornerPosts
       ? [createFinding('roof_load', 'warn', 'warn', { codeSection: 'R507.1' })]
