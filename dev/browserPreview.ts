@@ -75,6 +75,18 @@ function suppressClickAfterGesture(): void {
   });
 }
 
+/**
+ * On a phone, a covered screen keeps its layout. With `display: none`, a list would measure its
+ * rows as 0 pt high and mount all of them.
+ */
+function keepCoveredScreenLayout(): void {
+  const textContent = `[aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    visibility: hidden;
+  }`;
+  document.head.append(Object.assign(document.createElement('style'), { textContent }));
+}
+
 /** `?store=<mode>`, `?premium=1` or `0`, and `?disk=full` control the stand-ins. */
 export function setUpBrowserPreview(): Services {
   const parameters = Object.fromEntries(new URLSearchParams(window.location.search));
@@ -82,6 +94,7 @@ export function setUpBrowserPreview(): Services {
   if (parameters.disk === 'full') files.setFreeBytes(0);
   keepFieldFocusOnTap();
   suppressClickAfterGesture();
+  keepCoveredScreenLayout();
 
   return {
     ...createDevServices(parameters),
