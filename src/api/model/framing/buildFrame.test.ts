@@ -128,6 +128,13 @@ describe('a low deck', () => {
     expect(buildTestFrame({ heightIn: 12 }).layout.beamStyle).toBe('flush');
   });
 
+  test('centers its piers under a flush beam', () => {
+    const { footings } = buildTestFrame({ heightIn: 14 });
+    expect(footings.map(({ centerMm }) => convertToInches(centerMm.y))).toEqual([
+      142.5, 142.5, 142.5,
+    ]);
+  });
+
   test.each([0, 12, 24])('has no posts at %i in', (heightIn) => {
     expect(listMembers(buildTestFrame({ heightIn }), 'post')).toEqual([]);
   });

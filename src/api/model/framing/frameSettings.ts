@@ -12,6 +12,9 @@ import { POST_BOTTOM_MM } from '../footing';
 /** Computed positions this close together are the same point of the frame. */
 export const POSITION_TOLERANCE_MM = 1;
 
+/** A shorter post would split. */
+const MIN_POST_LENGTH_MM = 6 * MM_PER_INCH;
+
 /** The inputs of one section, resolved into what the framing steps use. */
 export interface FrameSettings {
   sectionId: string;
@@ -20,6 +23,8 @@ export interface FrameSettings {
   isLedgerAllowed: boolean;
   /** A gazebo's beams follow its edges and end on posts, where the roof's posts will stand. */
   hasCornerPosts: boolean;
+  /** False on a low deck, whose beams sit in bases on the piers. */
+  hasPosts: boolean;
   beamStyle: BeamStyle;
   joistSpacingMm: number;
   beamWidthMm: number;
@@ -48,6 +53,7 @@ export function createFrameSettings(section: Section, project: Project): FrameSe
     // Boards at 90° turn the joists parallel to the house, so nothing would bear on a ledger.
     isLedgerAllowed: structure.attachment === 'ledger' && decking.boardAngleDeg !== 90,
     hasCornerPosts: isGazeboShape(project.shape),
+    hasPosts: isAtLeast(beamTopMm - beamDepthMm - POST_BOTTOM_MM, MIN_POST_LENGTH_MM),
     beamStyle,
     joistSpacingMm: structure.joistSpacingIn * MM_PER_INCH,
     beamWidthMm: structure.beamPlyCount * LUMBER_THICKNESS_MM,

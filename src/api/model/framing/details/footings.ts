@@ -7,7 +7,6 @@ import {
 } from '../../footing';
 import type { FrameSettings } from '../frameSettings';
 import type { LoadedPost } from '../loads/distributeLoad';
-import { hasPosts } from './postMembers';
 
 /** All footings of a section are the size that its most heavily loaded post needs. */
 export function createFootings(posts: readonly LoadedPost[], settings: FrameSettings): Footing[] {
@@ -21,7 +20,7 @@ export function createFootings(posts: readonly LoadedPost[], settings: FrameSett
     },
     structure.postSize,
   );
-  const pierTopMm = hasPosts(settings)
+  const pierTopMm = settings.hasPosts
     ? PIER_REVEAL_MM
     : settings.beamBottomMm - POST_BASE_HEIGHT_MM;
   // Where the site is dug out, frost reaches down from the new ground.

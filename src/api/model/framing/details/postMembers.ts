@@ -1,7 +1,5 @@
 import { createLocalAxes } from '../../../geometry/localAxes';
 import { ACTUAL_SIZES } from '../../../lumber/sizes';
-import { MM_PER_INCH } from '../../../units/conversion';
-import { isAtLeast } from '../../../units/tolerance';
 import { POST_BOTTOM_MM } from '../../footing';
 import type { UnmarkedMember } from '../../member';
 import { createMemberList, type MemberStock } from '../../memberList';
@@ -9,19 +7,12 @@ import { createPlumbSolid } from '../../solids';
 import type { FrameSettings } from '../frameSettings';
 import type { Post } from '../posts/placePosts';
 
-/** A shorter post would split; the beam then sits in a base on the pier. */
-const MIN_POST_LENGTH_MM = 6 * MM_PER_INCH;
-
-export function hasPosts({ beamBottomMm }: FrameSettings): boolean {
-  return isAtLeast(beamBottomMm - POST_BOTTOM_MM, MIN_POST_LENGTH_MM);
-}
-
 /** One member per post in the same order, or none on a deck too low for posts. */
 export function createPostMembers(
   posts: readonly Post[],
   settings: FrameSettings,
 ): UnmarkedMember[] {
-  if (!hasPosts(settings)) return [];
+  if (!settings.hasPosts) return [];
   const { sectionId, structure, beamBottomMm } = settings;
   const { thicknessMm, depthMm } = ACTUAL_SIZES[structure.postSize];
   const bounds = {

@@ -20,7 +20,10 @@ function findInsideCenter(
   edges: readonly OutlineEdge[],
   settings: FrameSettings,
 ): Point {
-  const { thicknessMm, depthMm } = ACTUAL_SIZES[settings.structure.postSize];
+  // With no post the base holds the beam itself, so it stays centered under a beam along the edge.
+  const { thicknessMm, depthMm } = settings.hasPosts
+    ? ACTUAL_SIZES[settings.structure.postSize]
+    : { thicknessMm: settings.beamWidthMm, depthMm: settings.beamWidthMm };
   const nearEdges = edges.filter((edge) => {
     const distanceMm = getDistanceToSegment(post.center, edge);
     return (
