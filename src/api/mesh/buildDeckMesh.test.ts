@@ -23,7 +23,7 @@ const mesh = buildDeckMesh(model);
 const solids = getLayerSolids(mesh, DECK_LAYERS);
 
 function findMemberSolid(type) {
-  return solids.find(({ part }) => part.member?.type === type);
+  return solids.find(({ part }) => part?.member?.type === type);
 }
 
 describe('every solid is closed, with a positive volume and outward normals', () => {
@@ -57,7 +57,7 @@ test('the validator reports a missing triangle', () => {
 });
 
 test('each member is exactly one solid', () => {
-  const ids = solids.flatMap(({ part }) => part.member?.id ?? []);
+  const ids = solids.flatMap(({ part }) => part?.member?.id ?? []);
   expect(ids.sort()).toEqual(model.members.map(({ id }) => id).sort());
 });
 
@@ -99,4 +99,13 @@ test('footings reach the 36 in frost depth', () => {
 
 test('the landing pad is in the footings layer', () => {
   expect(getLayerSolids(mesh, ['footings']).map(({ part }) => part.kind)).toContain('landing_pad');
+});
+
+test('a handrail has a steel bracket at least every 48 in, in the guards layer', () => {
+  const { groups } = buildDeckMesh(
+    buildDeckModel(createTestProject({ heightIn: 60, stairEdgeIndex: 2 })),
+  );
+  expect(
+    groups.find(({ layer, material }) => layer === 'guards' && material === 'steel').solids,
+  ).toHaveLength(3);
 });

@@ -3,7 +3,7 @@ import type { Point3 } from '../geometry/point';
 import { ACTUAL_SIZES } from '../lumber/sizes';
 import type { DeckModel } from '../model/deckModel';
 import { PIER_DIAMETER_MM, POST_BASE_HEIGHT_MM, type Footing } from '../model/footing';
-import type { Member } from '../model/member';
+import type { ExtrudedProfile, Member } from '../model/member';
 import type { LandingPad } from '../model/stairs/stairLayout';
 import { isGreaterThan } from '../units/tolerance';
 import { buildMesh } from './buildMesh';
@@ -30,19 +30,31 @@ function isDistinctCorner({ x, y, z }: Point3, index: number, ring: readonly Poi
   return Math.hypot(next.x - x, next.y - y, next.z - z) > CONTACT_TOLERANCE_MM;
 }
 
-function defineMemberSolid(member: Member): DeckSolid {
-  const { type, material, profile, startMm, endMm } = member;
+function createProfileShape(profile: ExtrudedProfile, grainAxis: Point3): DeckSolid['shape'] {
   const startRingMm = profile.pointsMm.filter(isDistinctCorner).map(convertModelPoint);
   const extrusionMm = convertModelPoint(profile.extrusionMm);
+  return {
+    startRingMm,
+    endRingMm: startRingMm.map((corner) => addScaledVector(corner, extrusionMm, 1)),
+    grainDirection: normalizeVector(convertModelPoint(grainAxis)),
+  };
+}
+
+function defineMemberSolid(member: Member): DeckSolid {
+  const { type, material, profile, startMm, endMm } = member;
   return {
     layer: LAYER_BY_MEMBER_TYPE[type],
     material,
     part: { kind: 'member', member },
-    shape: {
-      startRingMm,
-      endRingMm: startRingMm.map((corner) => addScaledVector(corner, extrusionMm, 1)),
-      grainDirection: normalizeVector(convertModelPoint(subtractVectors(endMm, startMm))),
-    },
+    shape: createProfileShape(profile, subtractVectors(endMm, startMm)),
+  };
+}
+
+function defineBracketSolid(profile: ExtrudedProfile): DeckSolid {
+  return {
+    layer: 'guards',
+    material: 'steel',
+    shape: createProfileShape(profile, profile.extrusionMm),
   };
 }
 
@@ -80,10 +92,11 @@ function definePadSolid(pad: LandingPad): DeckSolid {
   };
 }
 
-/** Every member, footing and landing pad, in its true size and position. */
+/** Every member, handrail bracket, footing and landing pad, in its true size and position. */
 export function listDeckSolids({ members, footings, stairs }: DeckModel): DeckSolid[] {
   return [
     ...members.map(defineMemberSolid),
+    ...stairs.flatMap((stair) => stair.handrailBrackets).map(defineBracketSolid),
     ...[...footings, ...stairs.flatMap((stair) => stair.footings)].flatMap(defineFootingSolids),
     ...stairs.flatMap(({ landingPad }) => (landingPad ? [definePadSolid(landingPad)] : [])),
   ];

@@ -22,7 +22,7 @@ export interface MeshRange {
 
 /** One closed surface. */
 export interface MeshSolid extends MeshRange {
-  /** Null in the context mesh. */
+  /** Null in the context mesh, and for a handrail bracket. */
   part: DeckPart | null;
   boundsMm: Box;
 }

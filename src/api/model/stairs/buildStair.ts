@@ -44,7 +44,7 @@ function meetsDeckGuard(
 
 function getStairLayout(
   flight: Flight,
-  parts: Pick<StairLayout, 'stringer' | 'guards' | 'footings' | 'landingPad'>,
+  parts: Pick<StairLayout, 'stringer' | 'guards' | 'handrailBrackets' | 'footings' | 'landingPad'>,
 ): StairLayout {
   const { axes, stair, riseMm, runMm, riserCount } = flight;
   const { widthMm } = stair;
@@ -115,12 +115,11 @@ export function buildStair(
         longestStockMm,
       ),
     );
-  for (const side of sides.filter(({ hasHandrail }) => hasHandrail)) {
-    connections.push({
-      kind: 'handrail_bracket',
-      count: addHandrail(list, flight, side, longestStockMm),
-    });
-  }
+  const handrailBrackets = sides
+    .filter(({ hasHandrail }) => hasHandrail)
+    .flatMap((side) => addHandrail(list, flight, side, longestStockMm));
+  if (handrailBrackets.length > 0)
+    connections.push({ kind: 'handrail_bracket', count: handrailBrackets.length });
 
   const { members } = list;
   const findings = [
@@ -135,6 +134,7 @@ export function buildStair(
   const layout = getStairLayout(flight, {
     stringer,
     guards: guards.map(({ side, bays }) => ({ side, bays })),
+    handrailBrackets,
     footings,
     landingPad,
   });

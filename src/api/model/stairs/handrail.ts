@@ -1,8 +1,10 @@
+import { getBoundsRing } from '../../geometry/localAxes';
 import { MM_PER_INCH } from '../../units/conversion';
 import { divideRoundingUp } from '../../units/tolerance';
-import { SQUARE_CUTS } from '../member';
+import { POST_WIDTH_MM } from '../guards/guardDimensions';
+import { SQUARE_CUTS, type ExtrudedProfile } from '../member';
 import type { MemberList } from '../memberList';
-import { getModelPoint, type Solid } from '../solids';
+import { createCrosswiseSolid, getModelPoint, type Solid } from '../solids';
 import type { Flight, FlightSide } from './flight';
 import { addStringerPost, getNosingLineMm, getPostXs } from './stairGuards';
 
@@ -11,6 +13,7 @@ const HANDRAIL_HEIGHT_MM = 35 * MM_PER_INCH;
 const HAND_CLEARANCE_MM = 1.5 * MM_PER_INCH;
 const HANDRAIL_RADIUS_MM = 0.75 * MM_PER_INCH;
 const FACET_COUNT = 8;
+const BRACKET_THICKNESS_MM = MM_PER_INCH / 2;
 const MAX_BRACKET_SPACING_MM = 48 * MM_PER_INCH;
 /** Above the nosings, for posts that carry only the handrail. */
 const HANDRAIL_POST_HEIGHT_MM = 37 * MM_PER_INCH;
@@ -39,16 +42,36 @@ function createHandrailSolid(flight: Flight, y: number, startX: number, runMm: n
   };
 }
 
-/** Adds a round handrail from the top nosing to the bottom one. Returns its bracket count. */
+/** An arm under the handrail, from its centerline to the middle of the posts beside it. */
+function createBracket(flight: Flight, side: FlightSide, x: number, y: number): ExtrudedProfile {
+  const topMm =
+    getNosingLineMm(flight, x) +
+    HANDRAIL_HEIGHT_MM -
+    2 * HANDRAIL_RADIUS_MM * Math.hypot(1, flight.slope);
+  const sideProfile = getBoundsRing({
+    minX: x - BRACKET_THICKNESS_MM,
+    minY: topMm - BRACKET_THICKNESS_MM,
+    maxX: x,
+    maxY: topMm,
+  });
+  const spanMm =
+    side.name === 'start'
+      ? { min: -POST_WIDTH_MM / 2, max: y }
+      : { min: y, max: flight.stair.widthMm + POST_WIDTH_MM / 2 };
+  return createCrosswiseSolid(flight.axes, sideProfile, spanMm).profile;
+}
+
+/** Adds a round handrail from the top nosing to the bottom one. Returns its brackets. */
 export function addHandrail(
   list: MemberList,
   flight: Flight,
   side: FlightSide,
   longestStockMm: number,
-): number {
+): ExtrudedProfile[] {
   const { section, stair, runMm, slope, treadBoards } = flight;
+  const postXs = getPostXs(flight, 0, MAX_BRACKET_SPACING_MM / Math.hypot(1, slope));
   if (side.hasPosts && !side.hasGuard) {
-    for (const x of getPostXs(flight, 0, MAX_BRACKET_SPACING_MM / Math.hypot(1, slope))) {
+    for (const x of postXs) {
       addStringerPost(
         list,
         flight,
@@ -60,14 +83,19 @@ export function addHandrail(
   }
   const insetMm = HAND_CLEARANCE_MM + HANDRAIL_RADIUS_MM;
   const y = side.name === 'start' ? insetMm : stair.widthMm - insetMm;
-  const lengthMm = runMm * Math.hypot(1, slope);
-  const pieceCount = divideRoundingUp(lengthMm, longestStockMm);
-  for (let index = 0; index < pieceCount; index++) {
-    const startX = treadBoards.nosingMm + (index * runMm) / pieceCount;
+  const pieceCount = divideRoundingUp(runMm * Math.hypot(1, slope), longestStockMm);
+  const startXs = Array.from(
+    { length: pieceCount },
+    (_, index) => treadBoards.nosingMm + (index * runMm) / pieceCount,
+  );
+  for (const startX of startXs) {
     list.addMember(
       { type: 'handrail', material: section.structure.species, size: 'handrail' },
       createHandrailSolid(flight, y, startX, runMm / pieceCount),
     );
   }
-  return pieceCount * divideRoundingUp(lengthMm / pieceCount, MAX_BRACKET_SPACING_MM) + 1;
+  const jointXs = startXs.slice(1);
+  return [...postXs.map((x) => x + POST_WIDTH_MM / 2), ...jointXs].map((x) =>
+    createBracket(flight, side, x, y),
+  );
 }

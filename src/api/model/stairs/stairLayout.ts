@@ -2,6 +2,7 @@ import type { Point } from '../../geometry/point';
 import type { Segment } from '../../geometry/segment';
 import type { Footing } from '../footing';
 import type { GuardBay } from '../guards/guardRun';
+import type { ExtrudedProfile } from '../member';
 
 export interface LandingPad {
   outline: Point[];
@@ -69,6 +70,7 @@ export interface StairLayout {
   stringer: StringerLayout | null;
   guards: StairGuardLayout[];
   hasHandrail: boolean;
+  handrailBrackets: ExtrudedProfile[];
   footings: Footing[];
   /** Null when the flight ends on a lower section. */
   landingPad: LandingPad | null;
