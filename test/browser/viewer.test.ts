@@ -147,13 +147,24 @@ test('leaving the tab deletes every buffer', async () => {
   expect([createdCount, filterCalls(await takeGlCalls(), 'deleteBuffer').length]).toEqual([12, 12]);
 });
 
-test('one finger orbits, with no buffer upload and no React render', async () => {
+test('one finger turns and tilts the deck', async () => {
+  await openViewer();
+  const camera = readCamera(await dragFingers([200, 300, 120, 360]));
+  expect(camera.azimuthDeg).toBeGreaterThan(50);
+  expect(camera.elevationDeg).toBeGreaterThan(40);
+});
+
+test('orbiting draws frames without uploading a buffer', async () => {
+  await openViewer();
+  const calls = await dragFingers([200, 300, 120, 360]);
+  expect(filterCalls(calls, 'drawElements')).not.toEqual([]);
+  expect(filterCalls(calls, 'bufferData')).toEqual([]);
+});
+
+test('orbiting causes no React render, where a layer switch does', async () => {
   await openViewer();
   await page.evaluate(() => (window.reactCommitCount = 0));
-  const calls = await dragFingers([200, 300, 120, 360]);
-  expect(readCamera(calls).azimuthDeg).toBeGreaterThan(50);
-  expect(readCamera(calls).elevationDeg).toBeGreaterThan(40);
-  expect(filterCalls(calls, 'bufferData')).toEqual([]);
+  await dragFingers([200, 300, 120, 360]);
   expect(await page.evaluate(() => window.reactCommitCount)).toBe(0);
 
   await page.getByRole('switch', { name: 'Posts' }).tap();

@@ -59,11 +59,14 @@ export function findCoverageViolations(project: Project, model: DeckModel): stri
       getLevelMembers(model, section.id, types).map(({ profile }) =>
         convertToPath(profile.pointsMm),
       );
-    const inflate = (paths: ReturnType<typeof getPaths>, distanceMm: number) =>
+    const offsetPaths = (paths: ReturnType<typeof getPaths>, distanceMm: number) =>
       inflatePaths(paths, distanceMm * CLIPPER_SCALE, JoinType.Miter, EndType.Polygon);
     const boards = getPaths(['board', 'border']);
     const outline = getRings(section).map(convertToPath);
-    const covered = inflate([...boards, ...getPaths(['guard_post'])], section.decking.gapMm + 2);
+    const covered = offsetPaths(
+      [...boards, ...getPaths(['guard_post'])],
+      section.decking.gapMm + 2,
+    );
     const bareAreasMm2 = difference(outline, covered, FillRule.NonZero).map(
       (path) => getSignedArea(path) / CLIPPER_SCALE ** 2,
     );
@@ -74,7 +77,7 @@ export function findCoverageViolations(project: Project, model: DeckModel): stri
     // Boards that touch overlap by Clipper's rounding: at most one unit along each edge.
     if (overlapArea > sumBy(boards.flatMap(getRingSegments), getSegmentLength) / 4)
       violations.push(`${section.id} has overlapping boards`);
-    if (difference(boards, inflate(outline, MAX_OVERHANG_MM), FillRule.NonZero).length > 0)
+    if (difference(boards, offsetPaths(outline, MAX_OVERHANG_MM), FillRule.NonZero).length > 0)
       violations.push(`${section.id} has a board outside its outline`);
     return violations;
   });

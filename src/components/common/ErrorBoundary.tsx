@@ -5,7 +5,7 @@ import { ErrorState } from './ErrorState';
 interface ErrorBoundaryProps {
   onBack?: () => void;
   /** Replaces the general error message. */
-  renderFallback?: (retry: () => void) => ReactNode;
+  renderFallback?: (retryRender: () => void) => ReactNode;
   children: ReactNode;
 }
 
@@ -23,7 +23,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
   render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
     const { renderFallback, onBack } = this.props;
-    const retry = (): void => this.setState({ hasError: false });
-    return renderFallback?.(retry) ?? <ErrorState onRetry={retry} onBack={onBack} />;
+    const retryRender = (): void => this.setState({ hasError: false });
+    return renderFallback?.(retryRender) ?? <ErrorState onRetry={retryRender} onBack={onBack} />;
   }
 }
