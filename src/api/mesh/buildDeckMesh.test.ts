@@ -102,10 +102,7 @@ test('the landing pad is in the footings layer', () => {
 });
 
 test('a handrail has a steel bracket at least every 48 in, in the guards layer', () => {
-  const { groups } = buildDeckMesh(
-    buildDeckModel(createTestProject({ heightIn: 60, stairEdgeIndex: 2 })),
-  );
   expect(
-    groups.find(({ layer, material }) => layer === 'guards' && material === 'steel').solids,
+    mesh.groups.find(({ layer, material }) => layer === 'guards' && material === 'steel').solids,
   ).toHaveLength(3);
 });
