@@ -259,3 +259,9 @@ test('a beam that crosses a joist’s line behind the ledger’s face is not one
   const houseEdgeIndexes = [2, 3, 4, 6, 7, 11, 12, 13, 14, 15, 16, 17, 18, 20];
   expect(listUnsupportedJoists({ outlineFt, houseEdgeIndexes })).toEqual([]);
 });
+
+test('a side joist runs past the rim of a 2 ft chamfer, to bear on the beam under it', () => {
+  const [sideJoist] = listMembers(buildTestFrame({ presetId: 'clipped_corners' }), 'joist');
+  // The beam is 3 in wide and centered at 120 in.
+  expect(convertToInches(sideJoist.endMm.y)).toBe(120.75);
+});

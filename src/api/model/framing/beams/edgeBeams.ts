@@ -19,6 +19,7 @@ import {
   isConvexCorner,
   isSteep,
   isTipCorner,
+  listCorners,
   type Zone,
   type ZoneEdge,
 } from '../zones/zone';
@@ -126,10 +127,7 @@ export function createEdgeBeams(
   const beams = new Map<ZoneEdge, ZoneBeam>();
   for (const edge of zone.edges) {
     if (edge.role !== 'beam') continue;
-    const corners = [
-      [zone.edges[edge.previousIndex], edge],
-      [edge, zone.edges[edge.nextIndex]],
-    ];
+    const corners = listCorners(edge, zone);
     const [start, end] = corners.map((corner) => getBeamEnd(edge, corner, zone, setbacks));
     beams.set(edge, createZoneBeam(start, end, isBeamRequired(edge, corners, settings)));
   }

@@ -89,7 +89,7 @@ function isReducedBefore(first: Cantilever, second: Cantilever): boolean {
 /** Where both ends overhang, shortening one lengthens the other's back span, so only one is reduced. */
 function findOverhangingEdges(supported: SupportedJoist, { settings }: ZoneFraming): ZoneEdge[] {
   const cantilevers = getCantilevers(supported).filter(
-    (cantilever) => !isCantileverAcceptable(cantilever, settings),
+    (cantilever) => !isCantileverAcceptable(cantilever, supported.joist, settings),
   );
   if (cantilevers.length === 0) return [];
   return cantilevers

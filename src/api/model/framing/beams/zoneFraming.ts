@@ -3,9 +3,9 @@ import { getMidpoint } from '../../../geometry/segment';
 import { LUMBER_THICKNESS_MM } from '../../../lumber/sizes';
 import type { FrameSettings } from '../frameSettings';
 import { findBearings } from '../joists/bearings';
-import type { Joist, JoistLine } from '../joists/joist';
+import { endsInCorner, type Joist, type JoistLine } from '../joists/joist';
 import { clipColumn, layOutJoists } from '../joists/layOutJoists';
-import type { Zone } from '../zones/zone';
+import { listCorners, type Zone } from '../zones/zone';
 import { createEdgeBeams } from './edgeBeams';
 import type { ZoneBeam } from './zoneBeam';
 
@@ -21,14 +21,21 @@ export interface ZoneFraming {
 const MIN_JOIST_SPAN_MM = LUMBER_THICKNESS_MM;
 
 /** The joists that find two bearings when every beam follows its edge. */
-function fitJoists(lines: readonly JoistLine[], perimeterBeams: readonly ZoneBeam[]): Joist[] {
+function fitJoists(
+  lines: readonly JoistLine[],
+  zone: Zone,
+  perimeterBeams: readonly ZoneBeam[],
+): Joist[] {
   return lines.flatMap((line) => {
     const bearingsMm = findBearings(line, perimeterBeams).map(({ distanceMm }) => distanceMm);
     const firstMm = Math.min(...bearingsMm);
     const lastMm = Math.max(...bearingsMm);
-    return lastMm - firstMm >= MIN_JOIST_SPAN_MM
-      ? [{ ...line, startInsetMm: firstMm, endInsetMm: line.lengthMm - lastMm }]
-      : [];
+    if (lastMm - firstMm < MIN_JOIST_SPAN_MM) return [];
+    const cornerEdges = [line.startEdge, line.endEdge].filter(
+      (edge) =>
+        line.isSideJoist && listCorners(edge, zone).some((corner) => endsInCorner(line, corner)),
+    );
+    return { ...line, startInsetMm: firstMm, endInsetMm: line.lengthMm - lastMm, cornerEdges };
   });
 }
 
@@ -37,13 +44,13 @@ function fitSingleJoist(zone: Zone, perimeterBeams: readonly ZoneBeam[]): Joist[
   const lines = zone.edges
     .flatMap((edge) => [edge.start, getMidpoint(edge)])
     .flatMap(({ x }) => clipColumn({ x, kind: 'field' }, zone));
-  const longest = findMaxBy(fitJoists(lines, perimeterBeams), ({ lengthMm }) => lengthMm);
+  const longest = findMaxBy(fitJoists(lines, zone, perimeterBeams), ({ lengthMm }) => lengthMm);
   return longest ? [longest] : [];
 }
 
 export function createZoneFraming(zone: Zone, settings: FrameSettings): ZoneFraming {
   const perimeterBeams = [...createEdgeBeams(zone, new Map(), settings).values()];
-  const joists = fitJoists(layOutJoists(zone, settings.joistSpacingMm), perimeterBeams);
+  const joists = fitJoists(layOutJoists(zone, settings.joistSpacingMm), zone, perimeterBeams);
   return {
     zone,
     joists: joists.length > 0 ? joists : fitSingleJoist(zone, perimeterBeams),

@@ -1,9 +1,11 @@
 import { areParallel } from '../../../geometry/point';
-import { HALF_THICKNESS_MM } from '../../../lumber/sizes';
+import { HALF_THICKNESS_MM, LUMBER_THICKNESS_MM } from '../../../lumber/sizes';
 import { MM_PER_INCH } from '../../../units/conversion';
 import { divideRoundingUp, isAtMost } from '../../../units/tolerance';
 import type { ZoneLayout } from '../beams/layOutBeams';
 import type { FrameSettings } from '../frameSettings';
+import { passesRim } from '../joists/bearings';
+import { endsInCorner } from '../joists/joist';
 import { isAcuteCorner, isSteep, type Zone, type ZoneEdge } from '../zones/zone';
 import {
   canCutAlong,
@@ -30,11 +32,20 @@ function cutAtCorner(
   axis: Line,
   incoming: ZoneEdge,
   outgoing: ZoneEdge,
+  { supportedJoists }: ZoneLayout,
   settings: FrameSettings,
 ): PieceEnd {
   const passedEdge = [incoming, outgoing].find(
     (edge) => edge.role !== 'ledger' && !hasRim(edge, settings),
   );
+  const edge = passedEdge === incoming ? outgoing : incoming;
+  const isPassedByJoist = supportedJoists.some(
+    (supported) =>
+      passesRim(supported, edge) && endsInCorner(supported.joist, [incoming, outgoing]),
+  );
+  if (passedEdge && isPassedByJoist)
+    return cutAlong(axis, offsetLine(passedEdge, LUMBER_THICKNESS_MM));
+
   const cut = passedEdge ?? getMiterLine(incoming.end, incoming.direction, outgoing.direction);
   const isBeveled = canCutAlong(axis, cut) || isAcuteCorner(incoming, outgoing);
   return isBeveled ? cutAlong(axis, cut) : cutSquare(getDistanceAlong(axis, incoming.end));
@@ -78,8 +89,8 @@ export function cutEdgePieces(
   const axis = offsetLine(edge, HALF_THICKNESS_MM);
   const piece = {
     axis,
-    start: cutAtCorner(axis, edges[edge.previousIndex], edge, settings),
-    end: cutAtCorner(axis, edge, edges[edge.nextIndex], settings),
+    start: cutAtCorner(axis, edges[edge.previousIndex], edge, layout, settings),
+    end: cutAtCorner(axis, edge, edges[edge.nextIndex], layout, settings),
   };
   const { longestStockMm } = settings;
   return splitPiece(piece, {

@@ -9,6 +9,7 @@ import {
   isConvexCorner,
   isSteep,
   STEEP_EDGE_COSINE,
+  listCorners,
   type Zone,
   type ZoneEdge,
 } from '../zones/zone';
@@ -42,10 +43,7 @@ function cutToFace(axis: Line, member: Segment & { direction: Point }, offsetMm:
 
 /** Cuts a joist to a rim or ledger. In an outside corner it must clear the one on the other edge too. */
 export function cutAtEdge(axis: Line, edge: ZoneEdge, zone: Zone): PieceEnd {
-  const cornerNeighbors = [
-    [zone.edges[edge.previousIndex], edge],
-    [edge, zone.edges[edge.nextIndex]],
-  ].flatMap(([incoming, outgoing]) => {
+  const cornerNeighbors = listCorners(edge, zone).flatMap(([incoming, outgoing]) => {
     const neighbor = incoming === edge ? outgoing : incoming;
     const isNear =
       Math.abs(getOffsetFrom(axis, incoming.end)) < HALF_THICKNESS_MM + LUMBER_THICKNESS_MM;

@@ -4,13 +4,14 @@ import { isAtLeast, isGreaterThan, isSameLength } from '../../../units/tolerance
 import type { ZoneLayout } from '../beams/layOutBeams';
 import type { ZoneBeam } from '../beams/zoneBeam';
 import { POSITION_TOLERANCE_MM, type FrameSettings } from '../frameSettings';
-import type { Bearing, SupportedJoist } from '../joists/bearings';
+import { passesRim, type Bearing, type SupportedJoist } from '../joists/bearings';
 import { getJoistY } from '../joists/joist';
 import { listJoistBays, type JoistBay } from '../joists/joistBays';
 import { getLapMm, listJoistJointsMm } from '../joists/joistJoints';
 import { isSteep, type Zone, type ZoneEdge } from '../zones/zone';
 import { cutAtEdge, cutAtFlushBeam } from './joistCuts';
 import {
+  cutAlong,
   cutSquare,
   getShortFaceMm,
   offsetLine,
@@ -62,8 +63,10 @@ function cutJoist(
     const { beam, distanceMm } = bearings[bearingIndex];
     if (beam && settings.beamStyle === 'flush')
       return cutAtFlushBeam(axis, beam, nearBeamsByBeam.get(beam) ?? [], outwardSign, settings);
-    if (bearingIndex === 0) return cutAtEdge(axis, joist.startEdge, zone);
-    if (bearingIndex === lastIndex) return cutAtEdge(axis, joist.endEdge, zone);
+    if (bearingIndex === 0 || bearingIndex === lastIndex) {
+      const edge = bearingIndex === 0 ? joist.startEdge : joist.endEdge;
+      return passesRim(supported, edge) ? cutAlong(axis, edge) : cutAtEdge(axis, edge, zone);
+    }
     return cutSquare(distanceMm + (isLapped ? outwardSign * getLapMm(joist) : 0));
   };
 

@@ -3,7 +3,7 @@ import { WARNING_UTILIZATION } from '../../../project/joistBay';
 import { isAtMost } from '../../../units/tolerance';
 import type { ZoneBeam } from '../beams/zoneBeam';
 import { POSITION_TOLERANCE_MM, type FrameSettings } from '../frameSettings';
-import { getSkewCosine, isSteep, type ZoneEdge } from '../zones/zone';
+import { getSkewCosine, type ZoneEdge } from '../zones/zone';
 import type { Joist, JoistLine } from './joist';
 
 /** Where a joist is supported: the center of a beam, or the face of a ledger. */
@@ -25,8 +25,8 @@ export interface Cantilever {
   lengthMm: number;
   backSpanMm: number;
   edge: ZoneEdge;
-  /** At a steep edge the rim stops the joist early, short of a beam that is too near its end. */
-  isBearingReached: boolean;
+  /** The beam crosses under the rim itself, so a joist that is cut to the rim would barely reach it. */
+  isBeamUnderRim: boolean;
 }
 
 /** How much of a joist's line the ledger at `edge` takes up; 0 at any other edge. */
@@ -107,7 +107,7 @@ function createCantilever(
     lengthMm: isAtEdge ? 0 : tailMm,
     backSpanMm: Math.abs(inner.distanceMm - outer.distanceMm),
     edge,
-    isBearingReached: !isSteep(edge) || tailMm >= insetMm - POSITION_TOLERANCE_MM,
+    isBeamUnderRim: outer.beam !== null && tailMm < insetMm - POSITION_TOLERANCE_MM,
   };
 }
 
@@ -129,10 +129,11 @@ export function getCantilevers({ joist, bearings }: SupportedJoist): [Cantilever
 
 /** Whether an automatic layout may use the cantilever, which then neither warns nor fails. */
 export function isCantileverAcceptable(
-  { lengthMm, backSpanMm, isBearingReached }: Cantilever,
+  { lengthMm, backSpanMm, edge, isBeamUnderRim }: Cantilever,
+  joist: Joist,
   settings: FrameSettings,
 ): boolean {
-  if (lengthMm === 0) return isBearingReached;
+  if (lengthMm === 0) return !isBeamUnderRim || joist.cornerEdges.includes(edge);
   const limitMm = settings.getAllowableCantileverMm(backSpanMm) * WARNING_UTILIZATION;
   return isAtMost(lengthMm, Math.min(limitMm, settings.structure.cantileverMm ?? Infinity));
 }
@@ -143,6 +144,18 @@ export function hasAcceptableCantilevers(
 ): boolean {
   return (
     supported.bearings.length >= 2 &&
-    getCantilevers(supported).every((cantilever) => isCantileverAcceptable(cantilever, settings))
+    getCantilevers(supported).every((cantilever) =>
+      isCantileverAcceptable(cantilever, supported.joist, settings),
+    )
+  );
+}
+
+/** R507.6.1. To get its bearing, the joist runs to the outline and the rim butts into its side. */
+export function passesRim(supported: SupportedJoist, edge: ZoneEdge): boolean {
+  return (
+    supported.joist.cornerEdges.includes(edge) &&
+    getCantilevers(supported).some(
+      (cantilever) => cantilever.edge === edge && cantilever.isBeamUnderRim,
+    )
   );
 }

@@ -75,3 +75,11 @@ export function isAcuteCorner(incoming: ZoneEdge, outgoing: ZoneEdge): boolean {
 export function isTipCorner(incoming: ZoneEdge, outgoing: ZoneEdge): boolean {
   return isConvexCorner(incoming, outgoing) && getFacing(incoming) * getFacing(outgoing) < 0;
 }
+
+/** The corners at the start and the end of `edge`, each as its incoming and outgoing edge. */
+export function listCorners(edge: ZoneEdge, { edges }: Zone): ZoneEdge[][] {
+  return [
+    [edges[edge.previousIndex], edge],
+    [edge, edges[edge.nextIndex]],
+  ];
+}
