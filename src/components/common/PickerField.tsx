@@ -31,7 +31,7 @@ const PlatformPicker = memo(function PlatformPicker({
     <Picker
       accessibilityLabel={label}
       mode="dropdown"
-      numberOfLines={Platform.select({ android: 2 })}
+      {...Platform.select({ android: { numberOfLines: 2 } })}
       selectedValue={String(selectedIndex)}
       onValueChange={(_itemValue, index) => selectIndex(index)}
       dropdownIconColor={colors.textSecondary}
