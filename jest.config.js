@@ -48,6 +48,8 @@ const NODE_PROJECT = {
 module.exports = {
   // The first screen test of a file also compiles the parts of React Native that it renders.
   testTimeout: 120_000,
+  // Each screen test file leaves React Native's modules in its worker's heap.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     { ...NODE_PROJECT, displayName: 'api', testMatch: ['<rootDir>/src/**/*.test.ts'] },
     createScreenProject('ios', iosPreset),
