@@ -1,5 +1,5 @@
 import { getWallLines } from '../drawing/houseWalls';
-import { DEGREES_PER_RADIAN } from '../geometry/angle';
+import { DEGREES_PER_RADIAN, FULL_TURN_DEG } from '../geometry/angle';
 import type { Rings } from '../geometry/halfPlane';
 import { getRingEdges, type OutlineVertex } from '../geometry/outline';
 import { EDGE_LENGTH_RANGE_MM } from '../geometry/outlineLimits';
@@ -22,7 +22,6 @@ import type { SnapTargets } from './snapping';
 
 const MIN_CORNER_COUNT = 3;
 const RIGHT_ANGLE_DEG = 90;
-const FULL_TURN_DEG = 360;
 
 /** An outline that is being drawn. */
 export interface OutlineDraft {

@@ -24,7 +24,7 @@ function convertModelPoint(point: Point3): Vector3 {
   return convertPlanPoint(point, point.z);
 }
 
-/** A notched board's profile can repeat a corner, which would make a face with no normal. */
+/** A repeated corner would make a face with no normal. */
 function isDistinctCorner({ x, y, z }: Point3, index: number, ring: readonly Point3[]): boolean {
   const next = ring[(index + 1) % ring.length];
   return Math.hypot(next.x - x, next.y - y, next.z - z) > CONTACT_TOLERANCE_MM;

@@ -1,4 +1,5 @@
 import type { Size } from '../../drawing/viewport';
+import { FULL_TURN_DEG } from '../../geometry/angle';
 import type { Point } from '../../geometry/point';
 import { clampToRange, type Range } from '../../units/range';
 import {
@@ -24,7 +25,6 @@ const ORBIT_DEG_PER_POINT = 0.4;
 const ELEVATION_RANGE_DEG: Range = { min: -90, max: 90 };
 const MIN_VIEW_HEIGHT_MM = 300;
 const MAX_VIEW_HEIGHT_IN_DECK_RADII = 12;
-const FULL_TURN_DEG = 360;
 
 /** The deck follows the finger. Leaving a flat view brings the perspective back gradually. */
 export function orbitCamera(pose: CameraPose, drag: Point, mode: OrbitMode): CameraPose {

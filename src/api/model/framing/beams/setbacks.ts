@@ -1,6 +1,6 @@
 import { MM_PER_INCH } from '../../../units/conversion';
 import { isLessThan } from '../../../units/tolerance';
-import { getFacing, isTipCorner, type Zone, type ZoneEdge } from '../zones/zone';
+import { getFacing, isTipCorner, listCorners, type Zone, type ZoneEdge } from '../zones/zone';
 import type { ZoneFraming } from './zoneFraming';
 
 /** Finer steps would only add posts. */
@@ -33,8 +33,7 @@ export function listCantileverGroups({ zone, settings }: ZoneFraming): ZoneEdge[
     group.every(
       (edge) =>
         edge.kind !== 'zone_boundary' &&
-        !isTipCorner(zone.edges[edge.previousIndex], edge) &&
-        !isTipCorner(edge, zone.edges[edge.nextIndex]),
+        !listCorners(edge, zone).some(([incoming, outgoing]) => isTipCorner(incoming, outgoing)),
     ),
   );
 }

@@ -6,7 +6,7 @@ import type { ZoneLayout } from '../beams/layOutBeams';
 import type { FrameSettings } from '../frameSettings';
 import { passesRim } from '../joists/bearings';
 import { endsInCorner } from '../joists/joist';
-import { isAcuteCorner, isSteep, type Zone, type ZoneEdge } from '../zones/zone';
+import { isAcuteCorner, isSteep, listCorners, type Zone, type ZoneEdge } from '../zones/zone';
 import {
   canCutAlong,
   cutAlong,
@@ -30,21 +30,19 @@ export function hasRim(edge: ZoneEdge, settings: FrameSettings): boolean {
 /** A rim or ledger runs past the end of a side joist or flush beam, and is mitered to another rim or ledger. */
 function cutAtCorner(
   axis: Line,
-  incoming: ZoneEdge,
-  outgoing: ZoneEdge,
+  corner: readonly ZoneEdge[],
   { supportedJoists }: ZoneLayout,
   settings: FrameSettings,
 ): PieceEnd {
-  const passedEdge = [incoming, outgoing].find(
-    (edge) => edge.role !== 'ledger' && !hasRim(edge, settings),
-  );
-  const edge = passedEdge === incoming ? outgoing : incoming;
-  const isPassedByJoist = supportedJoists.some(
-    (supported) =>
-      passesRim(supported, edge) && endsInCorner(supported.joist, [incoming, outgoing]),
-  );
-  if (passedEdge && isPassedByJoist)
-    return cutAlong(axis, offsetLine(passedEdge, LUMBER_THICKNESS_MM));
+  const [incoming, outgoing] = corner;
+  const passedEdge = corner.find((edge) => edge.role !== 'ledger' && !hasRim(edge, settings));
+  if (passedEdge) {
+    const edge = passedEdge === incoming ? outgoing : incoming;
+    const isPassedByJoist = supportedJoists.some(
+      (supported) => passesRim(supported, edge) && endsInCorner(supported.joist, corner),
+    );
+    if (isPassedByJoist) return cutAlong(axis, offsetLine(passedEdge, LUMBER_THICKNESS_MM));
+  }
 
   const cut = passedEdge ?? getMiterLine(incoming.end, incoming.direction, outgoing.direction);
   const isBeveled = canCutAlong(axis, cut) || isAcuteCorner(incoming, outgoing);
@@ -85,13 +83,11 @@ export function cutEdgePieces(
   layout: ZoneLayout,
   settings: FrameSettings,
 ): Piece[] {
-  const { edges } = layout.zone;
   const axis = offsetLine(edge, HALF_THICKNESS_MM);
-  const piece = {
-    axis,
-    start: cutAtCorner(axis, edges[edge.previousIndex], edge, layout, settings),
-    end: cutAtCorner(axis, edge, edges[edge.nextIndex], layout, settings),
-  };
+  const [start, end] = listCorners(edge, layout.zone).map((corner) =>
+    cutAtCorner(axis, corner, layout, settings),
+  );
+  const piece = { axis, start, end };
   const { longestStockMm } = settings;
   return splitPiece(piece, {
     longestStockMm,

@@ -5,7 +5,14 @@ import type { Range } from '../../../units/range';
 import { divideRoundingUp, isAtLeast, isGreaterThan, isLessThan } from '../../../units/tolerance';
 import { POSITION_TOLERANCE_MM } from '../frameSettings';
 import { MAX_TAPERED_SIDE_SINE, PARALLEL_SIDE_TOLERANCE_MM } from '../zones/createZone';
-import { getFacing, getSkewCosine, isConvexCorner, type Zone, type ZoneEdge } from '../zones/zone';
+import {
+  getFacing,
+  getSkewCosine,
+  isConvexCorner,
+  listCorners,
+  type Zone,
+  type ZoneEdge,
+} from '../zones/zone';
 
 /** An x position at which joists run across the whole zone. */
 export interface JoistColumn {
@@ -36,11 +43,10 @@ function addFixedColumn(columns: JoistColumn[], column: JoistColumn, inwardSign:
   }
 }
 
-function listInsideCorners(edge: ZoneEdge, { edges }: Zone): Point[] {
-  return [
-    ...(isConvexCorner(edges[edge.previousIndex], edge) ? [] : [edge.start]),
-    ...(isConvexCorner(edge, edges[edge.nextIndex]) ? [] : [edge.end]),
-  ];
+function listInsideCorners(edge: ZoneEdge, zone: Zone): Point[] {
+  return listCorners(edge, zone)
+    .filter(([incoming, outgoing]) => !isConvexCorner(incoming, outgoing))
+    .map(([incoming]) => incoming.end);
 }
 
 /**
